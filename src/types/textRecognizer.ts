@@ -4,6 +4,8 @@ export type RecognizedLine = NormalizedBox & {
   text: string;
   /** 0 to 1. */
   confidence: number;
+  /** Clockwise rotation of the text in degrees, if the recognizer reports it. */
+  angle?: number;
 };
 
 export type DetectedItemKind = 'address' | 'phone' | 'link';

@@ -1,0 +1,34 @@
+const DOMAIN = '(?:[\\p{L}\\p{M}\\p{N}_-]+\\.)+\\p{L}[\\p{L}\\p{M}\\p{N}-]+';
+const IPV4_ADDRESS = '\\d{1,3}(?:\\.\\d{1,3}){3}';
+// No user info: "https://bank.example@evil.example" would hide its real host.
+const WEB_LINK = new RegExp(
+  `^(?:(https?)://)?((?:${DOMAIN}|${IPV4_ADDRESS})(?::\\d{1,5})?)([/?#].*)?$`,
+  'iu',
+);
+const EMAIL_LINK = new RegExp(
+  `^(?:mailto:)?([\\p{L}\\p{N}._%+'&=-]+)@(${DOMAIN})(?:\\?.*)?$`,
+  'iu',
+);
+
+/** Like `encodeURI`, but leaves existing percent escapes as they are. */
+function encodeUrlPart(text: string): string {
+  return encodeURI(text).replace(/%25([\da-f]{2})/gi, '%$1');
+}
+
+/**
+ * Returns an encoded http, https or mailto URL for a link as it is printed, or null for anything
+ * else. A link without a scheme gets https. Header fields of a mailto link are dropped.
+ */
+export function buildLinkUrl(link: string): string | null {
+  const webMatch = WEB_LINK.exec(link);
+  if (webMatch) {
+    const [, scheme = 'https', host, path = ''] = webMatch;
+    return encodeUrlPart(`${scheme}://${host}`.toLowerCase() + path);
+  }
+  const emailMatch = EMAIL_LINK.exec(link);
+  if (emailMatch) {
+    const [, localPart, domain] = emailMatch;
+    return `mailto:${encodeURIComponent(localPart)}@${encodeURIComponent(domain.toLowerCase())}`;
+  }
+  return null;
+}

@@ -1,0 +1,72 @@
+import type { Detection } from '@/types/textRecognizer';
+
+import { normalizePhoneText, type PhoneNumber } from './phoneNumber';
+
+const MIN_UNLABELLED_DIGIT_COUNT = 7;
+const MAX_LABEL_DISTANCE = 40;
+
+const YEAR = '(?:19|20)\\d\\d';
+const DAY_OR_MONTH = '(?:0?[1-9]|[12]\\d|3[01])';
+
+const NON_PHONE_FORMATS = [
+  // Dates, with or without a time after them: 28/03/2018, 3.28.18 10, 2018-03-28.
+  new RegExp(`^${DAY_OR_MONTH}([./-])${DAY_OR_MONTH}\\1(?:${YEAR}|\\d\\d)(?: |$)`),
+  new RegExp(`^${DAY_OR_MONTH} ${DAY_OR_MONTH} ${YEAR}$`),
+  new RegExp(`^${YEAR}([ ./-])${DAY_OR_MONTH}\\1${DAY_OR_MONTH}(?: |$)`),
+  // Ranges of years and of hours: 2019-2024, 9.00-17.30.
+  new RegExp(`^${YEAR} ?[/-] ?${YEAR}$`),
+  /^\d\d?\.\d\d ?- ?\d\d?\.\d\d$/,
+  // A price, alone or among other numbers: 1.234.567,89 and 0025679 24.00.
+  /(?:^| )-?\d+(?:[.,]\d{3})*[.,]\d\d(?: |$)/,
+  // An amount with thousands separators: 1.250.000.
+  /^[1-9]\d?(?:[.,]\d{3})+$/,
+  // An IPv4 address and a ZIP+4 code.
+  /^(?:(?:1?\d?\d|2[0-4]\d|25[0-5])(?:\.|$)){4}$/,
+  /^[1-9]\d{4}-\d{4}$/,
+];
+
+const PHONE_LABEL = new RegExp(
+  [
+    '\\b(?:t[eé]l(?:[eé](?:ph|f|p)on[eo]?)?|tlf|ph(?:one)?|mob(?:ile?)?|m[oó]vil|cell?(?:ular)?',
+    '|handy|h/?p|fax|call|dial|ring|text|sms|contact|hotline|helpline|careline|whatsapp',
+    '|(?:my|his|her|our|new) number)(?![a-z])',
+    // The initials on a business card: "T: 0360571377".
+    '|(?:^| )[tmpf] ?[:.]',
+    '|тел|電話|电话|手机|手機|携帯|전화|โทร|هاتف|تلفن|جوال|טל|फ़ोन|फोन|मोबाइल|☎|📞',
+  ].join(''),
+  'gi',
+);
+
+const IDENTIFIER_LABEL = new RegExp(
+  [
+    '\\b(?:inv(?:oice)?|receipt|rcpt|bill|order|ref(?:erence)?|trans(?:action)?|txn|slip|doc',
+    '|gst|vat|tax|abn|reg|acc(?:oun)?t|card|iban|isbn|serial|s/n|sku|tracking|ticket|member',
+    '|auth|approval|terminal|id|pin|ssn|password)',
+    // Only directly before the number: "Order online or on 020 7946 0958" has no such label.
+    '[ .]*(?:no|nr|number|id|code)?[ .:#]*[a-z]{0,3}[/-]?$',
+  ].join(''),
+  'i',
+);
+
+/** The text before `start` on its line, or the previous line if that could be a label. */
+function getLabelText(text: string, start: number): string {
+  const lines = text.slice(Math.max(0, start - MAX_LABEL_DISTANCE), start).split('\n');
+  const sameLine = lines[lines.length - 1];
+  const previousLine = lines[lines.length - 2] ?? '';
+  return sameLine === '' && !/\d/.test(previousLine) ? previousLine : sameLine;
+}
+
+/** Platform detectors also report dates, prices and receipt numbers as phone numbers. */
+export function isPlausiblePhone(phone: PhoneNumber, detection: Detection, text: string): boolean {
+  if (text.slice(detection.start, detection.end).includes('\n')) return false;
+  if (phone.number.startsWith('+')) return phone.number.length > MIN_UNLABELLED_DIGIT_COUNT;
+
+  const printedNumber = normalizePhoneText(detection.value);
+  if (NON_PHONE_FORMATS.some((format) => format.test(printedNumber))) return false;
+
+  const labelText = getLabelText(text, detection.start);
+  if (IDENTIFIER_LABEL.test(labelText)) return false;
+  if (labelText.search(PHONE_LABEL) >= 0) return true;
+  const hasSeparators = /\d\D+\d/.test(printedNumber);
+  return hasSeparators && phone.number.length >= MIN_UNLABELLED_DIGIT_COUNT;
+}

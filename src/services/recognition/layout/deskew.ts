@@ -1,0 +1,89 @@
+import { clamp, median } from 'es-toolkit';
+
+import { getHorizontalGap, sortTopToBottom, type Fragment } from './fragment';
+
+const DEGREE = Math.PI / 180;
+/** A text height cannot be recovered from a bounding box as the skew approaches 45 degrees. */
+const MAX_SKEW = 30 * DEGREE;
+const SEARCH_STEP = 0.25 * DEGREE;
+const SEARCH_RADIUS_WITH_ANGLES = 2 * DEGREE;
+const SEARCH_RADIUS_WITHOUT_ANGLES = 8 * DEGREE;
+/** How many following fragments are candidates for the same row. Keeps the search linear. */
+const NEIGHBOR_COUNT = 8;
+/** Evenly spaced rows also align when shifted by one row, so a smaller correction is preferred. */
+const PENALTY_PER_STEP = 0.005;
+
+function rotateFragment(fragment: Fragment, sine: number, cosine: number): Fragment {
+  const { line, centerX, centerY, width, height } = fragment;
+  // A bounding box grows with the skew of its text. This solves for the size of the text.
+  const determinant = cosine * cosine - sine * sine;
+  const textWidth = (width * cosine - height * Math.abs(sine)) / determinant;
+  const textHeight = (height * cosine - width * Math.abs(sine)) / determinant;
+  const minSize = Math.min(height, width / line.text.length);
+  return {
+    line,
+    centerX: centerX * cosine + centerY * sine,
+    centerY: centerY * cosine - centerX * sine,
+    width: Math.max(textWidth, minSize),
+    height: Math.max(textHeight, minSize),
+  };
+}
+
+function removeSkew(fragments: Fragment[], skew: number): Fragment[] {
+  const sine = Math.sin(skew);
+  const cosine = Math.cos(skew);
+  return sortTopToBottom(fragments.map((fragment) => rotateFragment(fragment, sine, cosine)));
+}
+
+/** The median deviation of the recognizer's angles from a quarter turn, in radians. */
+function getReportedSkew(fragments: Fragment[]): number | null {
+  const deviations = fragments
+    .map((fragment) => fragment.line.angle)
+    .filter((angle) => angle !== undefined)
+    .map((angle) => angle - Math.round(angle / 90) * 90);
+  return deviations.length > 0 ? clamp(median(deviations) * DEGREE, -MAX_SKEW, MAX_SKEW) : null;
+}
+
+/** A Hough transform: each side-by-side pair votes for the skews that would put it on one row. */
+function estimateSkew(sortedFragments: Fragment[], searchRadius: number): number {
+  const maxStep = Math.round(searchRadius / SEARCH_STEP);
+  const votes = new Float64Array(2 * maxStep + 1);
+
+  sortedFragments.forEach((upper, index) => {
+    for (const lower of sortedFragments.slice(index + 1, index + 1 + NEIGHBOR_COUNT)) {
+      if (getHorizontalGap(upper, lower) <= 0) continue;
+      const distance = lower.centerX - upper.centerX;
+      const exactStep = Math.atan((lower.centerY - upper.centerY) / distance) / SEARCH_STEP;
+      const tolerance = Math.min(upper.height, lower.height) / 2 / Math.abs(distance) / SEARCH_STEP;
+      const firstStep = Math.max(-maxStep, Math.ceil(exactStep - tolerance));
+      const lastStep = Math.min(maxStep, Math.floor(exactStep + tolerance));
+      for (let step = firstStep; step <= lastStep; step++) {
+        votes[step + maxStep] += 1 - Math.abs(step - exactStep) / tolerance;
+      }
+    }
+  });
+
+  let bestStep = 0;
+  // Any one pair aligns at some skew, so a single vote is no evidence.
+  let bestScore = 1;
+  for (let step = -maxStep; step <= maxStep; step++) {
+    const score = votes[step + maxStep] * (1 - Math.abs(step) * PENALTY_PER_STEP);
+    if (score > bestScore) {
+      bestStep = step;
+      bestScore = score;
+    }
+  }
+  return bestStep * SEARCH_STEP;
+}
+
+/** Rotates the fragments of a tilted photo until rows are horizontal, sorted top to bottom. */
+export function deskewFragments(fragments: Fragment[]): Fragment[] {
+  const reportedSkew = getReportedSkew(fragments);
+  const initialSkew = reportedSkew ?? 0;
+  const deskewed = removeSkew(fragments, initialSkew);
+  const correction = estimateSkew(
+    deskewed,
+    reportedSkew === null ? SEARCH_RADIUS_WITHOUT_ANGLES : SEARCH_RADIUS_WITH_ANGLES,
+  );
+  return correction === 0 ? deskewed : removeSkew(fragments, initialSkew + correction);
+}
