@@ -7,12 +7,13 @@ import type {
   PhotoPageReader,
 } from '@/types/photoLibrary';
 
-import type { FakePhoto } from './fakePhoto';
+import { DEFAULT_PHOTO_SIZE, type FakePhoto } from './fakePhoto';
 
 const URI_PREFIX = 'fake://';
 
 function toPhotoAsset(photo: FakePhoto): PhotoAsset {
-  const { id, createdAt, modifiedAt = createdAt, width = 1200, height = 1600 } = photo;
+  const { id, createdAt, modifiedAt = createdAt } = photo;
+  const { width = DEFAULT_PHOTO_SIZE.width, height = DEFAULT_PHOTO_SIZE.height } = photo;
   return { id, width, height, createdAt, modifiedAt };
 }
 

@@ -1,6 +1,8 @@
 import type { Coordinates, EpochMs } from '@/types/common';
 import type { RecognitionErrorCode, RecognizedLine } from '@/types/textRecognizer';
 
+export const DEFAULT_PHOTO_SIZE = { width: 1200, height: 1600 };
+
 /** One asset of the fake library, with the fake recognizer's result for it. Plain JSON. */
 export type FakePhoto = {
   id: string;
