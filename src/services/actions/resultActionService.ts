@@ -1,7 +1,6 @@
 import { countBy, noop, orderBy, partition, uniq } from 'es-toolkit';
 
-import { WRITE_FAIL_REASONS } from '@/services/library-writes/writeFailReasons';
-import { createWriteResults } from '@/services/library-writes/writeResults';
+import { createFailedResults } from '@/services/library-writes/writeResults';
 import { insertResultAction } from '@/services/storage/library-writes/resultActionRepository';
 import type {
   ResultActionRequest,
@@ -67,7 +66,7 @@ export function createResultActionService(dependencies: Dependencies): ResultAct
   ): Promise<AssetWriteResult[]> {
     const foundIds = new Set((await library.getPhotos(assetIds)).map((photo) => photo.id));
     const [accessibleIds, missingIds] = partition(assetIds, (assetId) => foundIds.has(assetId));
-    const missingResults = createWriteResults(missingIds, WRITE_FAIL_REASONS.inaccessible);
+    const missingResults = createFailedResults(missingIds, 'inaccessible');
     // A write with no assets would create an empty album.
     if (accessibleIds.length === 0) return missingResults;
 
@@ -85,7 +84,7 @@ export function createResultActionService(dependencies: Dependencies): ResultAct
   ): Promise<ResultActionSummary> {
     const assetIds = uniq(request.assetIds);
     const results = await writeAccessibleAssets(assetIds, request.onProgress, writeAssets).catch(
-      () => createWriteResults(assetIds, WRITE_FAIL_REASONS.refused),
+      () => createFailedResults(assetIds, 'refused'),
     );
     const summary = summarizeResults(results);
 
@@ -119,7 +118,7 @@ export function createResultActionService(dependencies: Dependencies): ResultAct
       const keyword = normalizeLabel(label);
       return runAction('keyword', keyword, request, async (assetIds, onProgress) =>
         writer.capabilities.keywords === 'unsupported'
-          ? createWriteResults(assetIds, WRITE_FAIL_REASONS.keywordsUnsupported)
+          ? createFailedResults(assetIds, 'keywordsUnsupported')
           : writer.addKeyword(assetIds, keyword, onProgress),
       );
     },

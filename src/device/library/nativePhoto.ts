@@ -1,0 +1,29 @@
+import type { Coordinates } from '@/types/common';
+import type { PhotoAsset } from '@/types/photoLibrary';
+import type { NativePhoto } from '@modules/photo-library';
+
+/**
+ * On iOS `modifiedAt` also changes for a favourite, a keyword or a view, whereas `editedAt`
+ * changes only for an edit or a revert. A photo that was never edited reports its creation time.
+ */
+function getContentModificationTime({ createdAt, modifiedAt, editedAt }: NativePhoto): number {
+  if (editedAt === undefined) return modifiedAt;
+  return editedAt || createdAt;
+}
+
+export function toPhotoAsset(photo: NativePhoto): PhotoAsset {
+  const isSideways = photo.orientation === 90 || photo.orientation === 270;
+  return {
+    id: photo.id,
+    width: Math.max(0, isSideways ? photo.height : photo.width),
+    height: Math.max(0, isSideways ? photo.width : photo.height),
+    createdAt: photo.createdAt || null,
+    modifiedAt: getContentModificationTime(photo) || null,
+  };
+}
+
+/** A camera without a GPS fix writes 0, 0, and tags that Android redacted read as NaN. */
+export function isValidLocation({ latitude, longitude }: Coordinates): boolean {
+  const isInRange = Math.abs(latitude) <= 90 && Math.abs(longitude) <= 180;
+  return isInRange && (latitude !== 0 || longitude !== 0);
+}

@@ -1,0 +1,140 @@
+import { Mutex } from 'async-mutex';
+import { noop } from 'es-toolkit';
+
+import {
+  canConfirmDeletion,
+  getPhotoOrThrow,
+  listAlbumAssetIds,
+} from '@/services/library-writes/libraryQueries';
+import {
+  catchWriteError,
+  createFailedResults,
+  createWriteResult,
+} from '@/services/library-writes/writeResults';
+import {
+  deleteCopyRecord,
+  findPendingCopies,
+  insertPendingCopy,
+  markCopyPublished,
+} from '@/services/storage/library-writes/albumCopyRepository';
+import type { ProgressListener } from '@/types/common';
+import type { Database } from '@/types/database';
+import type { AlbumTarget, AssetWriteResult, LibraryWriter } from '@/types/libraryWriter';
+import type { PhotoAlbum, PhotoLibrary } from '@/types/photoLibrary';
+
+import { findOriginalIds } from './albumCopyLibrary';
+import { toAlbumDirectoryName } from './albumDirectoryName';
+
+/** A MediaStore directory. `relativePath` ends with a slash. */
+export type AlbumDirectory = { volumeName: string; relativePath: string };
+
+export interface AlbumFileSystem {
+  listAlbumDirectories(): Promise<(PhotoAlbum & AlbumDirectory)[]>;
+  /** Copies the unredacted file and returns the asset id of the copy, which no app can see yet. */
+  createPendingCopy(assetId: string, directory: AlbumDirectory): Promise<string>;
+  publishCopy(copyId: string): Promise<void>;
+  /** Does nothing if the copy is already published. */
+  deletePendingCopy(copyId: string): Promise<void>;
+}
+
+type Dependencies = {
+  database: Database;
+  /** The library with album copies hidden. */
+  library: PhotoLibrary;
+  /** The library with album copies visible. */
+  systemLibrary: PhotoLibrary;
+  files: AlbumFileSystem;
+};
+
+type AlbumCopyWriter = Pick<LibraryWriter, 'listWritableAlbums' | 'addToAlbum'> & {
+  recoverInterruptedWrites(): Promise<void>;
+};
+
+/** `id` is undefined if the directory holds no photo yet. */
+type TargetDirectory = AlbumDirectory & { id?: string };
+
+const PRIMARY_VOLUME_NAME = 'external_primary';
+
+/** MediaStore accepts a new image only under these top-level directories. */
+const WRITABLE_PATH_PATTERN = /^(Pictures|DCIM)\//i;
+
+export function createAlbumCopyWriter(dependencies: Dependencies): AlbumCopyWriter {
+  const { database, library, systemLibrary, files } = dependencies;
+  // Two overlapping actions would both find a photo missing from the album and copy it twice.
+  const mutex = new Mutex();
+
+  async function listWritableDirectories(): Promise<(PhotoAlbum & AlbumDirectory)[]> {
+    const directories = await files.listAlbumDirectories();
+    return directories.filter((directory) => WRITABLE_PATH_PATTERN.test(directory.relativePath));
+  }
+
+  async function findTargetDirectory(target: AlbumTarget): Promise<TargetDirectory | undefined> {
+    const directories = await listWritableDirectories();
+    if (target.type === 'existing') return directories.find(({ id }) => id === target.album.id);
+
+    const relativePath = `Pictures/${toAlbumDirectoryName(target.title)}/`;
+    // Shared storage is case-insensitive.
+    const existingDirectory = directories.find(
+      (directory) =>
+        directory.volumeName === PRIMARY_VOLUME_NAME &&
+        directory.relativePath.toLowerCase() === relativePath.toLowerCase(),
+    );
+    return existingDirectory ?? { volumeName: PRIMARY_VOLUME_NAME, relativePath };
+  }
+
+  /** Completes the record of a published copy, or removes an unpublished copy and its record. */
+  async function finalizeCopy(copyId: string): Promise<void> {
+    const [publishedCopy] = await systemLibrary.getPhotos([copyId]);
+    if (publishedCopy) return markCopyPublished(database, publishedCopy);
+
+    await files.deletePendingCopy(copyId);
+    if (await canConfirmDeletion(library)) await deleteCopyRecord(database, copyId);
+  }
+
+  async function copyPhoto(assetId: string, directory: AlbumDirectory): Promise<void> {
+    const photo = await getPhotoOrThrow(library, assetId);
+    // `photo` is itself a copy if its original was deleted.
+    const originalId = (await findOriginalIds(database, [photo])).get(assetId) ?? assetId;
+
+    const copyId = await files.createPendingCopy(assetId, directory);
+    try {
+      await insertPendingCopy(database, copyId, originalId);
+      await files.publishCopy(copyId);
+    } finally {
+      // A pending record already hides the copy, and the next launch finalizes it.
+      await finalizeCopy(copyId).catch(noop);
+    }
+  }
+
+  async function addToAlbum(
+    assetIds: string[],
+    target: AlbumTarget,
+    onProgress: ProgressListener,
+  ): Promise<AssetWriteResult[]> {
+    const directory = await findTargetDirectory(target);
+    if (!directory) return createFailedResults(assetIds, 'albumUnavailable');
+    const memberIds = directory.id ? await listAlbumAssetIds(library, directory.id) : new Set();
+
+    const results: AssetWriteResult[] = [];
+    for (const assetId of assetIds) {
+      const errorCode = memberIds.has(assetId)
+        ? null
+        : await catchWriteError(copyPhoto(assetId, directory));
+      results.push(createWriteResult(assetId, errorCode));
+      onProgress(results.length);
+    }
+    return results;
+  }
+
+  async function recoverInterruptedWrites(): Promise<void> {
+    for (const { copyId } of await findPendingCopies(database)) await finalizeCopy(copyId);
+  }
+
+  return {
+    listWritableAlbums: async () =>
+      (await listWritableDirectories()).map(({ id, title }) => ({ id, title })),
+    addToAlbum: (assetIds, target, onProgress) =>
+      mutex.runExclusive(() => addToAlbum(assetIds, target, onProgress)),
+    recoverInterruptedWrites: () => mutex.runExclusive(recoverInterruptedWrites),
+  };
+}
