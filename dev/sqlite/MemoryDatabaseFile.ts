@@ -26,7 +26,26 @@ export class MemoryDatabaseFile implements DatabaseFile {
   }
 
   async open(): Promise<DatabaseConnection> {
-    return { ...createWasmConnection(this.database), close: async () => undefined };
+    const { database, sqlite } = this;
+    let connection: DatabaseConnection | null = createWasmConnection(database);
+
+    function getConnection(): DatabaseConnection {
+      if (!connection) throw new Error('The database connection is closed');
+      return connection;
+    }
+
+    return {
+      executeScript: async (sql) => getConnection().executeScript(sql),
+      execute: async (sql, parameters) => getConnection().execute(sql, parameters),
+      queryRows: async (sql, parameters) => getConnection().queryRows(sql, parameters),
+      // The handle stays open, since it holds the content.
+      close: async () => {
+        connection = null;
+        if (database.isOpen() && !sqlite.capi.sqlite3_get_autocommit(database)) {
+          database.exec('ROLLBACK');
+        }
+      },
+    };
   }
 
   async delete(): Promise<void> {

@@ -1,6 +1,9 @@
+import { noop } from 'es-toolkit';
+
 import { IndexOpenError } from '@/types/appServices';
 import type { Database, DatabaseFile } from '@/types/database';
 
+import { classifyConnectionErrors, DatabaseError } from './databaseErrors';
 import { MIGRATIONS } from './migrations';
 import { createSerializedDatabase } from './serializedDatabase';
 
@@ -28,9 +31,26 @@ async function applyMigrations(database: Database): Promise<void> {
   }
 }
 
-export async function openDatabase(file: DatabaseFile): Promise<Database> {
-  const database = createSerializedDatabase(await file.open());
-  await database.executeScript(CONNECTION_PRAGMAS);
-  await applyMigrations(database);
-  return database;
+export function toIndexOpenError(cause: unknown): IndexOpenError {
+  if (cause instanceof IndexOpenError) return cause;
+  const { code, message } = new DatabaseError(cause);
+  const isDamaged = code === 'corrupt' || code === 'schema';
+  return new IndexOpenError(isDamaged ? 'damaged' : 'unavailable', message, { cause });
+}
+
+/** Opens and migrates the index. Rejects with an `IndexOpenError`, with the connection closed. */
+export async function openDatabase(
+  file: DatabaseFile,
+  onCorruption: () => void = noop,
+): Promise<Database> {
+  let database: Database | undefined;
+  try {
+    database = createSerializedDatabase(classifyConnectionErrors(await file.open(), onCorruption));
+    await database.executeScript(CONNECTION_PRAGMAS);
+    await applyMigrations(database);
+    return database;
+  } catch (error) {
+    await database?.close().catch(noop);
+    throw toIndexOpenError(error);
+  }
 }

@@ -6,6 +6,7 @@ export const PHOTO_TABLES = `
     asset_id TEXT NOT NULL UNIQUE,
     created_at INTEGER NOT NULL,
     asset_modified_at INTEGER NOT NULL,
+    is_edited INTEGER NOT NULL DEFAULT 0,
     is_hidden INTEGER NOT NULL DEFAULT 0,
     has_text INTEGER NOT NULL,
     status TEXT NOT NULL CHECK (status IN ('scanned', 'failed', 'stale')),
@@ -60,8 +61,25 @@ export const PHOTO_TABLES = `
     with_text INTEGER NOT NULL,
     state TEXT NOT NULL CHECK (state IN ('queued', 'running', 'paused', 'done', 'cancelled')),
     started_at INTEGER NOT NULL,
-    finished_at INTEGER
+    finished_at INTEGER,
+    pause_reason TEXT,
+    is_planned INTEGER NOT NULL DEFAULT 0
   );
+
+  -- The photos that the latest job has yet to commit, newest first.
+  CREATE TABLE scan_queue (
+    position INTEGER PRIMARY KEY,
+    asset_id TEXT NOT NULL,
+    has_failed_before INTEGER NOT NULL,
+    crash_state TEXT CHECK (crash_state IN ('suspect', 'reading', 'crashed'))
+  );
+
+  -- The unscanned photos that the library held at the last scan. Any other one was added since.
+  CREATE TABLE scan_baseline (id INTEGER PRIMARY KEY, asset_id TEXT NOT NULL);
+
+  -- Always one row.
+  CREATE TABLE library_state (has_baseline INTEGER NOT NULL, counts_json TEXT);
+  INSERT INTO library_state VALUES (0, NULL);
 
   -- One row per field of Settings, with the value as JSON.
   CREATE TABLE setting (name TEXT PRIMARY KEY, value TEXT NOT NULL) WITHOUT ROWID;

@@ -1,0 +1,12 @@
+/** Settles like `promise`, or resolves to null as soon as `signal` is aborted. */
+export function raceWithAbort<Result>(
+  promise: Promise<Result>,
+  signal: AbortSignal,
+): Promise<Result | null> {
+  return new Promise((resolve, reject) => {
+    const handleAbort = (): void => resolve(null);
+    if (signal.aborted) handleAbort();
+    signal.addEventListener('abort', handleAbort);
+    promise.then(resolve, reject).finally(() => signal.removeEventListener('abort', handleAbort));
+  });
+}

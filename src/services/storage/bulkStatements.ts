@@ -1,0 +1,35 @@
+import { chunk, delay } from 'es-toolkit';
+
+import type { SqlExecutor } from '@/types/database';
+
+/** The rows per call when a whole table is read or written. */
+export const PAGE_SIZE = 2000;
+
+/** Lets input and rendering run between two pages of work. */
+export function yieldToEventLoop(): Promise<void> {
+  return delay(0);
+}
+
+/**
+ * Binds `rows` as one JSON array for `json_each(?)`, so any row count costs one native call.
+ * JSON also keeps integers as INTEGER: expo-sqlite on iOS binds a JavaScript number as REAL.
+ */
+export async function executeForRows(
+  executor: SqlExecutor,
+  sql: string,
+  rows: unknown[],
+): Promise<void> {
+  if (rows.length > 0) await executor.execute(sql, [JSON.stringify(rows)]);
+}
+
+/** Like `executeForRows`, in pages, so that a search can run between two calls. Not atomic. */
+export async function executeInPages(
+  executor: SqlExecutor,
+  sql: string,
+  rows: unknown[],
+): Promise<void> {
+  for (const page of chunk(rows, PAGE_SIZE)) {
+    await executeForRows(executor, sql, page);
+    await yieldToEventLoop();
+  }
+}
