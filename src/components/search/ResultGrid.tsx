@@ -1,0 +1,97 @@
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useCallback, useLayoutEffect, useMemo, useRef, type ReactElement } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { useSearchStore } from '@/hooks/appContext';
+import { GUTTER } from '@/styles/metrics';
+import { buildResultRows, type ResultRow } from '@/utils/resultRows';
+
+import { getGridLayout } from './gridLayout';
+import { ResultsHeader } from './ResultsHeader';
+import { ResultTileRow } from './ResultTileRow';
+import { useDragSelection } from './useDragSelection';
+
+// The default would follow a surviving row down the list when the query changes.
+const SCROLL_ANCHORING = { disabled: true };
+
+type ResultGridProps = {
+  width: number;
+  /** The photo that is open beside the grid. */
+  activeAssetId: string | null;
+  onOpenPhoto: (assetId: string) => void;
+};
+
+const getRowKey = (row: ResultRow): string => row.key;
+const getRowType = (row: ResultRow): string => row.type;
+
+export function ResultGrid({ width, activeAssetId, onOpenPhoto }: ResultGridProps): ReactElement {
+  const listRef = useRef<FlashListRef<ResultRow>>(null);
+  const { query, year } = useSearchStore((state) => state.request);
+  const matches = useSearchStore((state) => state.matches.hits);
+  const closeMatches = useSearchStore((state) => state.closeMatches.hits);
+  const layout = useMemo(() => getGridLayout(width), [width]);
+  const rows = useMemo(
+    () => buildResultRows(matches, closeMatches, layout.columnCount),
+    [matches, closeMatches, layout],
+  );
+  const dragGesture = useDragSelection(listRef, layout);
+
+  useLayoutEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query, year]);
+
+  const renderRow = useCallback<ListRenderItem<ResultRow>>(
+    ({ item: row }) =>
+      row.type === 'header' ? (
+        <SectionHeading title={row.title} />
+      ) : (
+        <ResultTileRow
+          hits={row.hits}
+          query={query}
+          tileSize={layout.tileSize}
+          activeAssetId={activeAssetId}
+          onOpenPhoto={onOpenPhoto}
+        />
+      ),
+    [query, layout, activeAssetId, onOpenPhoto],
+  );
+
+  if (rows.length === 0) {
+    return (
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, styles.emptyContent]}
+        onScrollBeginDrag={Keyboard.dismiss}
+      >
+        <ResultsHeader />
+      </ScrollView>
+    );
+  }
+  return (
+    <GestureDetector gesture={dragGesture} touchAction="pan-y">
+      <View collapsable={false} style={styles.grid}>
+        <FlashList
+          ref={listRef}
+          testID="result-grid"
+          data={rows}
+          keyExtractor={getRowKey}
+          getItemType={getRowType}
+          renderItem={renderRow}
+          ListHeaderComponent={ResultsHeader}
+          maintainVisibleContentPosition={SCROLL_ANCHORING}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+          onScrollBeginDrag={Keyboard.dismiss}
+        />
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flex: 1 },
+  content: { paddingHorizontal: GUTTER, paddingBottom: 16 },
+  emptyContent: { flexGrow: 1 },
+});

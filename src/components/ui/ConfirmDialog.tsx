@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Dialog } from 'react-native-paper';
+
+import { RADII } from '@/styles/metrics';
+import { createStylesHook } from '@/styles/theme';
+
+import { AppText } from './AppText';
+import { ButtonRow } from './ButtonRow';
+import { ModalPortal } from './ModalLayer';
+
+type ConfirmDialogProps = {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  isDestructive?: boolean;
+  onConfirm: () => void;
+  /** Called on both outcomes. The parent then unmounts the dialog. */
+  onClose: () => void;
+};
+
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  isDestructive = false,
+  onConfirm,
+  onClose,
+}: ConfirmDialogProps): ReactElement {
+  const styles = useStyles();
+
+  function handleConfirm(): void {
+    onClose();
+    onConfirm();
+  }
+
+  return (
+    <ModalPortal>
+      <View role="alertdialog" aria-label={title} style={StyleSheet.absoluteFill}>
+        <Dialog visible onDismiss={onClose} style={styles.dialog}>
+          <ScrollView style={styles.scrollView} contentContainerStyle={styles.content}>
+            <AppText role="heading" variant="sheetTitle">
+              {title}
+            </AppText>
+            <AppText variant="body" color="textSecondary">
+              {message}
+            </AppText>
+            <ButtonRow
+              buttons={[
+                { label: 'Cancel', variant: 'neutral', onPress: onClose },
+                {
+                  label: confirmLabel,
+                  variant: isDestructive ? 'danger' : 'accent',
+                  onPress: handleConfirm,
+                },
+              ]}
+            />
+          </ScrollView>
+        </Dialog>
+      </View>
+    </ModalPortal>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  dialog: {
+    alignSelf: 'center',
+    width: '88%',
+    maxWidth: 420,
+    maxHeight: '90%',
+    borderRadius: RADII.card,
+    backgroundColor: colors.elevated,
+  },
+  // Paper adds a top margin to a dialog's first child.
+  scrollView: { marginTop: 0, flexGrow: 0 },
+  content: { gap: 16, padding: 24 },
+}));
