@@ -9,6 +9,12 @@ const EMAIL_LINK = new RegExp(
   `^(?:mailto:)?([\\p{L}\\p{N}._%+'&=-]+)@(${DOMAIN})(?:\\?.*)?$`,
   'iu',
 );
+const IPV4_HOST = new RegExp(`^${IPV4_ADDRESS}(?::|$)`);
+
+/** A printed IP address is usually a router's, which has no valid certificate. */
+function getDefaultScheme(host: string): string {
+  return IPV4_HOST.test(host) ? 'http' : 'https';
+}
 
 /** Like `encodeURI`, but leaves existing percent escapes as they are. */
 function encodeUrlPart(text: string): string {
@@ -17,13 +23,13 @@ function encodeUrlPart(text: string): string {
 
 /**
  * Returns an encoded http, https or mailto URL for a link as it is printed, or null for anything
- * else. A link without a scheme gets https. Header fields of a mailto link are dropped.
+ * else. Header fields of a mailto link are dropped.
  */
 export function buildLinkUrl(link: string): string | null {
   const webMatch = WEB_LINK.exec(link);
   if (webMatch) {
-    const [, scheme = 'https', host, path = ''] = webMatch;
-    return encodeUrlPart(`${scheme}://${host}`.toLowerCase() + path);
+    const [, scheme, host, path = ''] = webMatch;
+    return encodeUrlPart(`${scheme ?? getDefaultScheme(host)}://${host}`.toLowerCase() + path);
   }
   const emailMatch = EMAIL_LINK.exec(link);
   if (emailMatch) {

@@ -10,31 +10,38 @@ const DAY_OR_MONTH = '(?:0?[1-9]|[12]\\d|3[01])';
 
 const NON_PHONE_FORMATS = [
   // Dates, with or without a time after them: 28/03/2018, 3.28.18 10, 2018-03-28.
-  new RegExp(`^${DAY_OR_MONTH}([./-])${DAY_OR_MONTH}\\1(?:${YEAR}|\\d\\d)(?: |$)`),
-  new RegExp(`^${DAY_OR_MONTH} ${DAY_OR_MONTH} ${YEAR}$`),
-  new RegExp(`^${YEAR}([ ./-])${DAY_OR_MONTH}\\1${DAY_OR_MONTH}(?: |$)`),
-  // Ranges of years and of hours: 2019-2024, 9.00-17.30.
-  new RegExp(`^${YEAR} ?[/-] ?${YEAR}$`),
+  /\/\d+\//,
+  new RegExp(`^${DAY_OR_MONTH}([.-])${DAY_OR_MONTH}\\1(?:${YEAR}|\\d\\d)(?: |$)`),
+  new RegExp(`^${YEAR}([.-])${DAY_OR_MONTH}\\1${DAY_OR_MONTH}(?: |$)`),
+  // Opening hours: 9.00-17.30.
   /^\d\d?\.\d\d ?- ?\d\d?\.\d\d$/,
-  // A price, alone or among other numbers: 1.234.567,89 and 0025679 24.00.
-  /(?:^| )-?\d+(?:[.,]\d{3})*[.,]\d\d(?: |$)/,
+  // A price, alone or among other numbers: 0025679 24.00.
+  /(?:^| )[+-]?\d+\.\d\d(?: |$)/,
+];
+
+/** These are also the formats of phone numbers in some countries, so a label overrides them. */
+const AMBIGUOUS_FORMATS = [
+  // A date with spaces and a range of years: 28 03 2018, 2018 03 28, 2019-2024.
+  new RegExp(`^${DAY_OR_MONTH} ${DAY_OR_MONTH} ${YEAR}$`),
+  new RegExp(`^${YEAR} ${DAY_OR_MONTH} ${DAY_OR_MONTH}$`),
+  new RegExp(`^${YEAR} ?[/-] ?${YEAR}$`),
   // An amount with thousands separators: 1.250.000.
-  /^[1-9]\d?(?:[.,]\d{3})+$/,
+  /^[1-9]\d?(?:[ .]\d{3})+$/,
   // An IPv4 address and a ZIP+4 code.
   /^(?:(?:1?\d?\d|2[0-4]\d|25[0-5])(?:\.|$)){4}$/,
-  /^[1-9]\d{4}-\d{4}$/,
+  /^\d{5}-\d{4}$/,
 ];
 
 const PHONE_LABEL = new RegExp(
   [
     '\\b(?:t[eé]l(?:[eé](?:ph|f|p)on[eo]?)?|tlf|ph(?:one)?|mob(?:ile?)?|m[oó]vil|cell?(?:ular)?',
-    '|handy|h/?p|fax|call|dial|ring|text|sms|contact|hotline|helpline|careline|whatsapp',
+    '|handy|h/?p|fax|call|dial|ring (?:me|us)|text|sms|contact|hotline|helpline|careline|whatsapp',
     '|(?:my|his|her|our|new) number)(?![a-z])',
     // The initials on a business card: "T: 0360571377".
-    '|(?:^| )[tmpf] ?[:.]',
+    '|(?:^| )[tmpf] ?[:.] ?$',
     '|тел|電話|电话|手机|手機|携帯|전화|โทร|هاتف|تلفن|جوال|טל|फ़ोन|फोन|मोबाइल|☎|📞',
   ].join(''),
-  'gi',
+  'i',
 );
 
 const IDENTIFIER_LABEL = new RegExp(
@@ -43,7 +50,7 @@ const IDENTIFIER_LABEL = new RegExp(
     '|gst|vat|tax|abn|reg|acc(?:oun)?t|card|iban|isbn|serial|s/n|sku|tracking|ticket|member',
     '|auth|approval|terminal|id|pin|ssn|password)',
     // Only directly before the number: "Order online or on 020 7946 0958" has no such label.
-    '[ .]*(?:no|nr|number|id|code)?[ .:#]*[a-z]{0,3}[/-]?$',
+    '[ .]*(?:no|nr|number|id|code)?[ .:;#+-]*[a-z]{0,3}[/-]?$',
   ].join(''),
   'i',
 );
@@ -59,14 +66,18 @@ function getLabelText(text: string, start: number): string {
 /** Platform detectors also report dates, prices and receipt numbers as phone numbers. */
 export function isPlausiblePhone(phone: PhoneNumber, detection: Detection, text: string): boolean {
   if (text.slice(detection.start, detection.end).includes('\n')) return false;
-  if (phone.number.startsWith('+')) return phone.number.length > MIN_UNLABELLED_DIGIT_COUNT;
 
   const printedNumber = normalizePhoneText(detection.value);
-  if (NON_PHONE_FORMATS.some((format) => format.test(printedNumber))) return false;
+  const matchesNumber = (format: RegExp): boolean => format.test(printedNumber);
+  if (NON_PHONE_FORMATS.some(matchesNumber)) return false;
+  if (phone.number.startsWith('+')) return phone.number.length > MIN_UNLABELLED_DIGIT_COUNT;
 
   const labelText = getLabelText(text, detection.start);
   if (IDENTIFIER_LABEL.test(labelText)) return false;
-  if (labelText.search(PHONE_LABEL) >= 0) return true;
+  const isLongEnough = phone.number.length >= MIN_UNLABELLED_DIGIT_COUNT;
+  // A label covers a list of full numbers, but a short code only if it comes first.
+  if (PHONE_LABEL.test(labelText)) return isLongEnough || !/\d/.test(labelText);
+
   const hasSeparators = /\d\D+\d/.test(printedNumber);
-  return hasSeparators && phone.number.length >= MIN_UNLABELLED_DIGIT_COUNT;
+  return isLongEnough && hasSeparators && !AMBIGUOUS_FORMATS.some(matchesNumber);
 }

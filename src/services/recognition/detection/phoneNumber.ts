@@ -14,7 +14,7 @@ const NON_ASCII_CHARACTERS = /[^ -~]/g;
 // Recognizers often read a hyphen in Japanese text as the long vowel mark U+30FC.
 const DASHES = /[\u2010-\u2015\u2212\u30fc]/g;
 const DIRECTION_MARKS = /[\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
-const EXTENSION = /(?:;ext=|extension|extn?|x|内線|转|[;,#])[.: ]*(\d{1,6})\)?$/i;
+const EXTENSION = /(?:;ext=|extension|extn?|x|内線|转|[;#])[.: ]*(\d{1,6})\)?$/i;
 const DIGITS_AND_SEPARATORS = /^\(?\+?[\d ()./·•-]+,? ?\(?$/;
 
 function toAsciiDigit(character: string): string {

@@ -8,10 +8,16 @@ const MAX_SKEW = 30 * DEGREE;
 const SEARCH_STEP = 0.25 * DEGREE;
 const SEARCH_RADIUS_WITH_ANGLES = 2 * DEGREE;
 const SEARCH_RADIUS_WITHOUT_ANGLES = 8 * DEGREE;
-/** How many following fragments are candidates for the same row. Keeps the search linear. */
+/** How many following fragments each one is compared with. Keeps the search linear. */
 const NEIGHBOR_COUNT = 8;
 /** Evenly spaced rows also align when shifted by one row, so a smaller correction is preferred. */
 const PENALTY_PER_STEP = 0.005;
+// Both in line heights.
+const ROW_TOLERANCE = 0.5;
+const MARGIN_TOLERANCE = 0.25;
+
+/** The skew that would align two fragments. Both values are in radians. */
+type Alignment = { skew: number; tolerance: number };
 
 function rotateFragment(fragment: Fragment, sine: number, cosine: number): Fragment {
   const { line, centerX, centerY, width, height } = fragment;
@@ -44,24 +50,52 @@ function getReportedSkew(fragments: Fragment[]): number | null {
   return deviations.length > 0 ? clamp(median(deviations) * DEGREE, -MAX_SKEW, MAX_SKEW) : null;
 }
 
-/** A Hough transform: each side-by-side pair votes for the skews that would put it on one row. */
-function estimateSkew(sortedFragments: Fragment[], searchRadius: number): number {
-  const maxStep = Math.round(searchRadius / SEARCH_STEP);
-  const votes = new Float64Array(2 * maxStep + 1);
+/** Side-by-side fragments may share a row. */
+function getRowAlignment(upper: Fragment, lower: Fragment): Alignment | null {
+  if (getHorizontalGap(upper, lower) <= 0) return null;
+  const distance = lower.centerX - upper.centerX;
+  return {
+    skew: Math.atan((lower.centerY - upper.centerY) / distance),
+    tolerance: (Math.min(upper.height, lower.height) * ROW_TOLERANCE) / Math.abs(distance),
+  };
+}
 
+/** Stacked fragments may share a left margin. */
+function getMarginAlignment(upper: Fragment, lower: Fragment): Alignment | null {
+  const distance = lower.centerY - upper.centerY;
+  if (getHorizontalGap(upper, lower) > 0 || distance === 0) return null;
+  const offset = upper.centerX - upper.width / 2 - (lower.centerX - lower.width / 2);
+  return {
+    skew: Math.atan(offset / distance),
+    tolerance: (Math.min(upper.height, lower.height) * MARGIN_TOLERANCE) / distance,
+  };
+}
+
+function listAlignments(
+  sortedFragments: Fragment[],
+  getAlignment: (upper: Fragment, lower: Fragment) => Alignment | null,
+): Alignment[] {
+  const alignments: Alignment[] = [];
   sortedFragments.forEach((upper, index) => {
     for (const lower of sortedFragments.slice(index + 1, index + 1 + NEIGHBOR_COUNT)) {
-      if (getHorizontalGap(upper, lower) <= 0) continue;
-      const distance = lower.centerX - upper.centerX;
-      const exactStep = Math.atan((lower.centerY - upper.centerY) / distance) / SEARCH_STEP;
-      const tolerance = Math.min(upper.height, lower.height) / 2 / Math.abs(distance) / SEARCH_STEP;
-      const firstStep = Math.max(-maxStep, Math.ceil(exactStep - tolerance));
-      const lastStep = Math.min(maxStep, Math.floor(exactStep + tolerance));
-      for (let step = firstStep; step <= lastStep; step++) {
-        votes[step + maxStep] += 1 - Math.abs(step - exactStep) / tolerance;
-      }
+      const alignment = getAlignment(upper, lower);
+      if (alignment) alignments.push(alignment);
     }
   });
+  return alignments;
+}
+
+/** A Hough transform: each alignment votes for the skews within its tolerance. */
+function estimateSkew(alignments: Alignment[], searchRadius: number): number {
+  const maxStep = Math.round(searchRadius / SEARCH_STEP);
+  const votes = new Float64Array(2 * maxStep + 1);
+  for (const { skew, tolerance } of alignments) {
+    const firstStep = Math.max(-maxStep, Math.ceil((skew - tolerance) / SEARCH_STEP));
+    const lastStep = Math.min(maxStep, Math.floor((skew + tolerance) / SEARCH_STEP));
+    for (let step = firstStep; step <= lastStep; step++) {
+      votes[step + maxStep] += 1 - Math.abs(step * SEARCH_STEP - skew) / tolerance;
+    }
+  }
 
   let bestStep = 0;
   // Any one pair aligns at some skew, so a single vote is no evidence.
@@ -76,14 +110,21 @@ function estimateSkew(sortedFragments: Fragment[], searchRadius: number): number
   return bestStep * SEARCH_STEP;
 }
 
+function estimateCorrection(sortedFragments: Fragment[], hasAngles: boolean): number {
+  const rowAlignments = listAlignments(sortedFragments, getRowAlignment);
+  // The order of a single column does not depend on its skew.
+  if (rowAlignments.length === 0) return 0;
+  if (hasAngles) return estimateSkew(rowAlignments, SEARCH_RADIUS_WITH_ANGLES);
+  // In a wide search, only the margins distinguish tilted rows from alternating chat bubbles.
+  const marginAlignments = listAlignments(sortedFragments, getMarginAlignment);
+  return estimateSkew([...rowAlignments, ...marginAlignments], SEARCH_RADIUS_WITHOUT_ANGLES);
+}
+
 /** Rotates the fragments of a tilted photo until rows are horizontal, sorted top to bottom. */
 export function deskewFragments(fragments: Fragment[]): Fragment[] {
   const reportedSkew = getReportedSkew(fragments);
   const initialSkew = reportedSkew ?? 0;
   const deskewed = removeSkew(fragments, initialSkew);
-  const correction = estimateSkew(
-    deskewed,
-    reportedSkew === null ? SEARCH_RADIUS_WITHOUT_ANGLES : SEARCH_RADIUS_WITH_ANGLES,
-  );
+  const correction = estimateCorrection(deskewed, reportedSkew !== null);
   return correction === 0 ? deskewed : removeSkew(fragments, initialSkew + correction);
 }

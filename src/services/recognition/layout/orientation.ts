@@ -2,8 +2,8 @@ import { groupBy, sumBy } from 'es-toolkit';
 
 import type { Fragment } from './fragment';
 
-const MIN_VERTICAL_TEXT_LENGTH = 3;
-const MIN_VERTICAL_HEIGHT_RATIO = 1.5;
+const MIN_ELONGATED_TEXT_LENGTH = 3;
+const MIN_ELONGATION = 1.5;
 // Kana, Han and Hangul.
 const CJK_CHARACTER = /[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]/;
 
@@ -13,7 +13,11 @@ function getReportedQuarterTurns({ line }: Fragment): number {
 }
 
 function hasVerticalShape({ line, width, height }: Fragment): boolean {
-  return line.text.length >= MIN_VERTICAL_TEXT_LENGTH && height > width * MIN_VERTICAL_HEIGHT_RATIO;
+  return line.text.length >= MIN_ELONGATED_TEXT_LENGTH && height > width * MIN_ELONGATION;
+}
+
+function hasHorizontalShape({ line, width, height }: Fragment): boolean {
+  return line.text.length >= MIN_ELONGATED_TEXT_LENGTH && width > height * MIN_ELONGATION;
 }
 
 /**
@@ -41,8 +45,12 @@ function rotateCounterclockwise(fragment: Fragment, quarterTurns: number): Fragm
 export function groupByOrientation(fragments: Fragment[]): Fragment[][] {
   const verticalFragments = fragments.filter(hasVerticalShape);
   const inferredTurns = verticalFragments.length > 0 ? inferQuarterTurns(verticalFragments) : 0;
+  // The shape of a line of one or two characters says nothing, so it follows the majority.
+  const isMostlyVertical = verticalFragments.length > fragments.filter(hasHorizontalShape).length;
+  const isVertical = (fragment: Fragment): boolean =>
+    isMostlyVertical ? !hasHorizontalShape(fragment) : hasVerticalShape(fragment);
   const getQuarterTurns = (fragment: Fragment): number =>
-    getReportedQuarterTurns(fragment) || (hasVerticalShape(fragment) ? inferredTurns : 0);
+    getReportedQuarterTurns(fragment) || (isVertical(fragment) ? inferredTurns : 0);
   const countCharacters = (group: Fragment[]): number =>
     sumBy(group, (fragment) => fragment.line.text.length);
 

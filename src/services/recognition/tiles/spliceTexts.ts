@@ -3,6 +3,8 @@ const LENGTH_TOLERANCE_RATIO = 0.25;
 const MIN_LENGTH_TOLERANCE = 3;
 /** Low enough for one misread character in the middle and a cut character at each end. */
 const MIN_MATCH_RATIO = 0.35;
+/** A run of this length suffices for a long line, which may have several misread characters. */
+const SUFFICIENT_MATCH_LENGTH = 8;
 
 /** `length` equal characters, from `firstIndex` in one text and `secondIndex` in the other. */
 type CommonRun = { firstIndex: number; secondIndex: number; length: number };
@@ -26,6 +28,7 @@ function findCommonRun(first: string[], second: string[], offset: number): Commo
 
 function findBestRun(first: string[], second: string[], expectedLength: number): CommonRun | null {
   const tolerance = Math.max(expectedLength * LENGTH_TOLERANCE_RATIO, MIN_LENGTH_TOLERANCE);
+  const minRunLength = Math.min(expectedLength * MIN_MATCH_RATIO, SUFFICIENT_MATCH_LENGTH);
   let bestRun: CommonRun | null = null;
   let bestScore = -Infinity;
   for (let offset = 1 - second.length; offset < first.length; offset++) {
@@ -36,7 +39,7 @@ function findBestRun(first: string[], second: string[], expectedLength: number):
     const run = findCommonRun(first, second, offset);
     // Repetitive text matches at several offsets. The boxes then decide.
     const score = Math.min(run.length, expectedLength) - deviation / tolerance;
-    if (run.length >= expectedLength * MIN_MATCH_RATIO && score > bestScore) {
+    if (run.length >= minRunLength && score > bestScore) {
       bestRun = run;
       bestScore = score;
     }
@@ -59,11 +62,12 @@ export function spliceTexts(
   const run = findBestRun(first, second, first.length * overlapRatio);
   if (!run) return null;
 
+  // A tie takes the start of `first` and the end of `second`, the sides away from the seam.
   const { firstIndex, secondIndex } = run;
   const prefix =
     firstIndex >= secondIndex ? first.slice(0, firstIndex) : second.slice(0, secondIndex);
   const suffix =
-    first.length - firstIndex >= second.length - secondIndex
+    first.length - firstIndex > second.length - secondIndex
       ? first.slice(firstIndex)
       : second.slice(secondIndex);
   return prefix.join('') + suffix.join('');
