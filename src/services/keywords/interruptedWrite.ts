@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 
 import { startsWithBytes } from './bytes';
-import { isCompleteImage } from './keywordSplice';
+import { endsAtImageEnd } from './keywordSplice';
 
 /**
  * - `intact`: the file equals the original or the updated content.
@@ -24,7 +24,8 @@ export function classifyInterruptedWrite(
 ): InterruptedWriteState {
   if (areBytesEqual(current, original) || areBytesEqual(current, updated)) return 'intact';
   // An editor that only removes a trailer leaves a prefix of the file that is still an image.
-  const isTrailerRemoved = current.length < original.length && isCompleteImage(current);
+  const isPrefix = startsWithBytes(original, current) || startsWithBytes(updated, current);
+  const isTrailerRemoved = isPrefix && endsAtImageEnd(current);
   if (current.length > updated.length || isTrailerRemoved) return 'edited';
 
   // After a power loss, sectors are stored in any order and an unwritten one may read as zeros.

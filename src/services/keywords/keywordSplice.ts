@@ -40,11 +40,10 @@ export function createKeywordSplice(file: Uint8Array, label: string): ByteSplice
   return { start, end, replacement: format.wrapXmp(updatedPacket) };
 }
 
-/** True if `file` is a supported JPEG or PNG whose structure is intact up to its end marker. */
-export function isCompleteImage(file: Uint8Array): boolean {
+/** True if `file` is a supported JPEG or PNG that is complete and has no trailer. */
+export function endsAtImageEnd(file: Uint8Array): boolean {
   try {
-    detectFormat(file).locateXmp(file);
-    return true;
+    return detectFormat(file).locateXmp(file).trailer.length === 0;
   } catch {
     return false;
   }
