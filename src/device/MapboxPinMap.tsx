@@ -3,6 +3,7 @@ import type * as MapboxSdk from '@rnmapbox/maps';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { DARK_COLORS, LIGHT_COLORS } from '@/styles/colors';
 import type { PinMap, PinMapProps } from '@/types/system';
 
 import { loadMapbox } from './mapboxLoader';
@@ -10,7 +11,7 @@ import { loadMapbox } from './mapboxLoader';
 const ZOOM_LEVEL = 14;
 const PIN_SIZE = 44;
 const PIN_TIP_ANCHOR = { x: 0.5, y: 1 };
-const PIN_COLORS = { light: '#2563EB', dark: '#60A5FA' };
+const PIN_COLORS = { light: LIGHT_COLORS.accent, dark: DARK_COLORS.accent };
 const STYLE_URLS = {
   light: 'mapbox://styles/mapbox/streets-v12',
   dark: 'mapbox://styles/mapbox/dark-v11',
