@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 
 import { buildPhotoText, DETECTION_TIMEOUT_MS } from '@/services/recognition/buildPhotoText';

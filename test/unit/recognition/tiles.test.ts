@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { readPhotoText } from '@/services/recognition/readPhotoText';
