@@ -3,8 +3,12 @@ import type { SQLiteDatabase } from 'expo-sqlite';
 import { beforeAll, describe, expect, it, vi } from 'vitest';
 
 import { createDeviceDatabaseFile } from '@/device/database/databaseFile';
+import { createAppServices } from '@/services/createAppServices';
 import { createSerializedDatabase } from '@/services/storage/serializedDatabase';
 import type { SqlValue } from '@/types/database';
+
+import { createFakePlatform } from '../../../dev/fakes/createFakePlatform';
+import { createPhoto } from '../../support/photoFixtures';
 
 const DIRECTORY_URL = 'file:///container/Index/';
 const INSERT_SQL = "INSERT INTO note VALUES ('a')";
@@ -34,7 +38,10 @@ function createFakeExpoDatabase(events: string[]) {
   }
 
   return {
-    execAsync: runStatement,
+    execAsync: async (sql: string) => {
+      events.push(sql);
+      database.exec(sql);
+    },
     runAsync: runStatement,
     getAllAsync: runStatement,
     isInTransactionSync: () => sqliteWasm.capi.sqlite3_txn_state(database.affirmOpen(), 'main') > 0,
@@ -71,6 +78,21 @@ describe('the index file', () => {
       expect.objectContaining({ finalizeUnusedStatementsBeforeClosing: false }),
       DIRECTORY_URL,
     );
+  });
+
+  it('supports a scan and a search within one year', async () => {
+    const { file } = await openDeviceDatabase();
+    const photos = [2024, 2025, 2026].map((year) =>
+      createPhoto(`from-${year}`, { createdAt: Date.UTC(year, 5) }),
+    );
+    const platform = await createFakePlatform(photos);
+    const { scan, search } = await createAppServices({ ...platform, databaseFile: file });
+    await scan.startScan({ type: 'all' });
+    await scan.waitUntilIdle();
+
+    const { hits } = await search.findMatches({ query: 'receipt', year: 2025 });
+
+    expect(hits).toMatchObject([{ assetId: 'from-2025' }]);
   });
 
   it('is deleted with its whole directory', async () => {
