@@ -1,9 +1,10 @@
 import type * as MediaLibrary from 'expo-media-library';
 
+import { isAccessGranted } from '@/services/library/libraryAccess';
 import type { LibraryAccess, PhotoLibrary, PhotoPageReader } from '@/types/photoLibrary';
 import type { PhotoLibraryModule } from '@modules/photo-library';
 
-import { isAccessGranted, toLibraryAccess } from './libraryAccess';
+import { toLibraryAccess } from './libraryAccess';
 import { isValidLocation, toPhotoAsset } from './nativePhoto';
 
 type Dependencies = {
@@ -92,8 +93,7 @@ export function createDevicePhotoLibrary(dependencies: Dependencies): PhotoLibra
     getPhotoUri: (assetId) => assetId,
 
     async getLocation(assetId) {
-      // Android parses the file for this, and a photo with unreadable Exif must still be scanned.
-      const location = await new mediaLibrary.Asset(assetId).getLocation().catch(() => null);
+      const location = await new mediaLibrary.Asset(assetId).getLocation();
       return location && isValidLocation(location) ? location : null;
     },
 

@@ -2,10 +2,6 @@ import type { PermissionResponse } from 'expo-media-library';
 
 import type { LibraryAccess } from '@/types/photoLibrary';
 
-export function isAccessGranted(access: LibraryAccess): boolean {
-  return access === 'full' || access === 'limited';
-}
-
 /**
  * A first denial on Android is `denied`, although the system would show its prompt once more.
  * expo-media-library reports `undetermined` whenever the permissions in its request disagree, so

@@ -1,7 +1,7 @@
 import { groupBy, once, uniq, uniqBy } from 'es-toolkit';
 
+import { isWholeLibraryAccessible } from '@/services/library/librarySnapshot';
 import { decorateLibrary, transformPages } from '@/services/library-writes/libraryDecorator';
-import { canConfirmDeletion } from '@/services/library-writes/libraryQueries';
 import {
   findCopiesById,
   findCopiesByOriginal,
@@ -49,15 +49,14 @@ export function hideAlbumCopies(library: PhotoLibrary, database: Database): Phot
     const allCopies = await findCopiesByOriginal(database, originalIds);
     const copyIds = allCopies.map((copy) => copy.copyId);
     const photosById = indexById(await library.getPhotos([...originalIds, ...copyIds]));
-    const checkDeletionIsCertain = once(() => canConfirmDeletion(library));
+    const canConfirmDeletion = once(() => isWholeLibraryAccessible(library));
     const copiesByOriginalId = groupBy(allCopies, (copy) => copy.originalId);
 
     const canonicalPhotos: PhotosById = new Map();
     for (const [originalId, copies] of Object.entries(copiesByOriginalId)) {
       // The flag is stored so that a later switch to limited access does not hide the copy again.
       const wasDeleted = copies.some((copy) => copy.isOriginalDeleted);
-      const isDeleted =
-        !photosById.has(originalId) && (wasDeleted || (await checkDeletionIsCertain()));
+      const isDeleted = !photosById.has(originalId) && (wasDeleted || (await canConfirmDeletion()));
       if (isDeleted !== wasDeleted) await setOriginalDeleted(database, originalId, isDeleted);
 
       const oldestCopy = copies.find((copy) => isCopyUnchanged(copy, photosById));

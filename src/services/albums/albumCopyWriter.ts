@@ -1,11 +1,8 @@
 import { Mutex } from 'async-mutex';
 import { noop } from 'es-toolkit';
 
-import {
-  canConfirmDeletion,
-  getPhotoOrThrow,
-  listAlbumAssetIds,
-} from '@/services/library-writes/libraryQueries';
+import { isWholeLibraryAccessible, listAssets } from '@/services/library/librarySnapshot';
+import { getPhotoOrThrow } from '@/services/library-writes/getPhotoOrThrow';
 import {
   catchWriteError,
   createFailedResults,
@@ -88,7 +85,7 @@ export function createAlbumCopyWriter(dependencies: Dependencies): AlbumCopyWrit
     if (publishedCopy) return markCopyPublished(database, publishedCopy);
 
     await files.deletePendingCopy(copyId);
-    if (await canConfirmDeletion(library)) await deleteCopyRecord(database, copyId);
+    if (await isWholeLibraryAccessible(library)) await deleteCopyRecord(database, copyId);
   }
 
   async function copyPhoto(assetId: string, directory: AlbumDirectory): Promise<void> {
@@ -113,11 +110,11 @@ export function createAlbumCopyWriter(dependencies: Dependencies): AlbumCopyWrit
   ): Promise<AssetWriteResult[]> {
     const directory = await findTargetDirectory(target);
     if (!directory) return createFailedResults(assetIds, 'albumUnavailable');
-    const memberIds = directory.id ? await listAlbumAssetIds(library, directory.id) : new Set();
+    const albumPhotos = directory.id ? await listAssets(library, directory.id) : null;
 
     const results: AssetWriteResult[] = [];
     for (const assetId of assetIds) {
-      const errorCode = memberIds.has(assetId)
+      const errorCode = albumPhotos?.has(assetId)
         ? null
         : await catchWriteError(copyPhoto(assetId, directory));
       results.push(createWriteResult(assetId, errorCode));

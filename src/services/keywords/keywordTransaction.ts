@@ -1,4 +1,5 @@
-import { canConfirmDeletion, getPhotoOrThrow } from '@/services/library-writes/libraryQueries';
+import { isWholeLibraryAccessible } from '@/services/library/librarySnapshot';
+import { getPhotoOrThrow } from '@/services/library-writes/getPhotoOrThrow';
 import { LibraryWriteError } from '@/services/library-writes/writeFailReasons';
 import {
   beginKeywordWrite,
@@ -135,7 +136,7 @@ export async function recoverKeywordWrite(
   const { library, files } = context;
   const backup = await loadBackup(files, assetId);
   if (!(await files.hasPhoto(assetId))) {
-    if (await canConfirmDeletion(library)) return endTransaction(context, backup, []);
+    if (await isWholeLibraryAccessible(library)) return endTransaction(context, backup, []);
     throw new LibraryWriteError('inaccessible', `assetId ${assetId} is not accessible`);
   }
 

@@ -4,7 +4,7 @@ export const WRITE_FAIL_REASONS = {
   refused: 'The photo library refused the change.',
   storageFull: 'There isn’t enough free space. Free up some storage and try again.',
   originalUnavailable:
-    'Android hides where these were taken, so that would be lost. Allow access to all photos in Settings.',
+    'Android hides photo locations from Wordlight, so they would be lost. Allow access to all photos in Settings.',
   albumUnavailable: 'The album is gone or can’t be added to.',
   keywordsUnsupported: 'This device can’t add keywords to photos. Create an album instead.',
   consentDeclined: 'Wordlight wasn’t allowed to change the photos. Try again and choose Allow.',

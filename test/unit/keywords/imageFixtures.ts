@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { crc32 } from 'node:zlib';
 
 import { DOMParser } from '@xmldom/xmldom';
-import ExifReader from 'exifreader';
+import * as ExifReader from 'exifreader';
 
 function readFixture(fileName) {
   return readFileSync(new URL(`./fixtures/${fileName}`, import.meta.url));

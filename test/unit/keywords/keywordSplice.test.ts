@@ -1,6 +1,6 @@
 import { crc32 } from 'node:zlib';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { applySplice } from '@/services/keywords/bytes';
