@@ -17,6 +17,7 @@ export default defineConfig({
   use: {
     baseURL: runningServerUrl || STATIC_SERVER_URL,
     launchOptions: getChromiumLaunchOptions(),
+    actionTimeout: 30_000,
     locale: 'en-US',
     timezoneId: 'UTC',
     screenshot: 'only-on-failure',

@@ -5,15 +5,29 @@ import type { ReactElement } from 'react';
 
 import { App } from '@/App';
 
+import { DevLayout } from './panel/DevLayout';
+import { LaunchError } from './panel/LaunchError';
+import { createInteractivePlatform } from './platform/createInteractivePlatform';
 import { createScenarioPlatform } from './platform/createScenarioPlatform';
 import { OpfsDatabaseFile } from './sqlite/OpfsDatabaseFile';
 
 async function createRootElement(): Promise<ReactElement> {
   const databaseFile = await OpfsDatabaseFile.create();
-  const scenario = window.wordlightScenario ?? { photos: [], generatedPhotoCount: 200 };
-  const { services, fakes } = createScenarioPlatform(scenario, databaseFile);
-  window.wordlightFakes = fakes;
-  return <App services={services} />;
+
+  if (window.wordlightScenario) {
+    const { services, fakes } = createScenarioPlatform(window.wordlightScenario, databaseFile);
+    window.wordlightFakes = fakes;
+    return <App services={services} />;
+  }
+
+  const { services, device } = await createInteractivePlatform(databaseFile);
+  return (
+    <DevLayout device={device}>
+      <App services={services} />
+    </DevLayout>
+  );
 }
 
-void createRootElement().then((rootElement) => registerRootComponent(() => rootElement));
+void createRootElement()
+  .catch((error: unknown) => <LaunchError error={error} />)
+  .then((rootElement) => registerRootComponent(() => rootElement));

@@ -42,10 +42,14 @@ export class FakePhotoLibrary implements PhotoLibrary {
     if (photo.uri) this.assetIdsByUri.set(photo.uri, photo.id);
   }
 
-  updatePhoto(assetId: string, changes: Partial<FakePhoto>): void {
+  getPhoto(assetId: string): FakePhoto {
     const photo = this.photosById.get(assetId);
     if (!photo) throw new Error(`Unknown assetId "${assetId}"`);
-    this.putPhoto({ ...photo, ...changes });
+    return photo;
+  }
+
+  updatePhoto(assetId: string, changes: Partial<FakePhoto>): void {
+    this.putPhoto({ ...this.getPhoto(assetId), ...changes });
   }
 
   deletePhoto(assetId: string): void {
