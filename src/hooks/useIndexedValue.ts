@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import { useEffect } from 'react';
 
 import { useServices } from './appContext';
@@ -8,6 +9,12 @@ export function useIndexedValue<Value>(loader: () => Promise<Value>): AsyncValue
   const { library } = useServices();
   const result = useAsyncValue(loader);
   const { reloadValue } = result;
-  useEffect(() => library.store.subscribe(reloadValue), [library, reloadValue]);
+  useEffect(
+    () =>
+      library.store.subscribe((state, previousState) => {
+        if (!isEqual(state, previousState)) reloadValue();
+      }),
+    [library, reloadValue],
+  );
   return result;
 }

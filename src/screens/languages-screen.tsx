@@ -26,7 +26,7 @@ export function LanguagesScreen(): ReactElement {
   return (
     <StackPage title="Languages" footer={<LanguageRescanOffer key={selectedCodes.join()} />}>
       <AppText variant="body" color="textSecondary">
-        Choose the languages that appear in your photos. Fewer languages scan faster.
+        Choose the languages that appear in your photos.
       </AppText>
       <SectionHeading title="Recognition languages" />
       {result.value ? (

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { HitList, MatchList, SearchRequest, SearchService } from '@/types/search';
 
-export const SEARCH_DEBOUNCE_MS = 200;
+const SEARCH_DEBOUNCE_MS = 200;
 
 const NO_HITS: HitList = { hits: [], isCapped: false };
 const NO_MATCHES: MatchList = { ...NO_HITS, hint: null };
@@ -36,6 +36,7 @@ function reuseIfEqual<Value>(previous: Value, next: Value): Value {
 export function createSearchStore(search: SearchService): StoreApi<SearchState> {
   let latestRequest: SearchRequest = { query: '', year: null };
   let activeController: AbortController | null = null;
+  let isRefreshQueued = false;
 
   return createStore<SearchState>((set, get) => {
     async function loadResults(request: SearchRequest, signal: AbortSignal): Promise<void> {
@@ -72,6 +73,7 @@ export function createSearchStore(search: SearchService): StoreApi<SearchState> 
 
     async function runRequest(request: SearchRequest): Promise<void> {
       latestRequest = request;
+      isRefreshQueued = false;
       activeController?.abort();
       activeController = new AbortController();
       const { signal } = activeController;
@@ -88,6 +90,9 @@ export function createSearchStore(search: SearchService): StoreApi<SearchState> 
           years: [],
         });
       }
+      if (signal.aborted) return;
+      activeController = null;
+      if (isRefreshQueued) await runRequest(request);
     }
 
     // A new query resets the year, which would otherwise hide its results from other years.
@@ -116,7 +121,11 @@ export function createSearchStore(search: SearchService): StoreApi<SearchState> 
         return runInputText();
       },
       selectYear: (year) => runRequest({ query: latestRequest.query, year }),
-      refreshResults: () => runRequest(latestRequest),
+      refreshResults: async () => {
+        // Aborting the active request on each scan batch could starve its close matches.
+        if (activeController) isRefreshQueued = true;
+        else await runRequest(latestRequest);
+      },
     };
   });
 }

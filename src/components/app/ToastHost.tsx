@@ -1,10 +1,10 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
 import { AppText } from '@/components/ui/AppText';
 import { useToastStore } from '@/hooks/appContext';
-import { GUTTER, RADII } from '@/styles/metrics';
+import { RADII } from '@/styles/metrics';
 
 const TOAST_DURATION_MS = 4000;
 /** Clears the toolbars and footer buttons. */
@@ -19,34 +19,25 @@ export function ToastHost(): ReactElement {
   }, [toastId, message]);
 
   return (
-    <View style={styles.host}>
-      <Snackbar
-        key={toastId}
-        testID="toast"
-        visible={isVisible}
-        duration={TOAST_DURATION_MS}
-        elevation={0}
-        pointerEvents="none"
-        style={styles.toast}
-        onDismiss={hideToast}
-      >
-        <AppText variant="rowTitle" color="onDark" isCentered>
-          {message}
-        </AppText>
-      </Snackbar>
-    </View>
+    <Snackbar
+      key={toastId}
+      testID="toast"
+      visible={isVisible}
+      duration={TOAST_DURATION_MS}
+      elevation={0}
+      pointerEvents="none"
+      wrapperStyle={styles.wrapper}
+      style={styles.toast}
+      onDismiss={hideToast}
+    >
+      <AppText variant="rowTitle" color="onDark" isCentered>
+        {message}
+      </AppText>
+    </Snackbar>
   );
 }
 
 const styles = StyleSheet.create({
-  host: {
-    position: 'absolute',
-    top: 0,
-    bottom: BOTTOM_OFFSET,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: 440,
-    pointerEvents: 'none',
-  },
-  toast: { marginHorizontal: GUTTER, borderRadius: RADII.banner },
+  wrapper: { bottom: BOTTOM_OFFSET, alignItems: 'center' },
+  toast: { width: '88%', maxWidth: 400, borderRadius: RADII.banner },
 });
