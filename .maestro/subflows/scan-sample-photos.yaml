@@ -9,7 +9,7 @@ appId: app.wordlight
 - assertVisible: No photos scanned yet
 - tapOn: Scan
 - tapOn: All photos.*
-- tapOn: Start.*
+- tapOn: Start
 - extendedWaitUntil:
     visible: '.* photos scanned, .* with text.*'
     timeout: 180000
