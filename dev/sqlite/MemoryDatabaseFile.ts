@@ -41,9 +41,8 @@ export class MemoryDatabaseFile implements DatabaseFile {
       // The handle stays open, since it holds the content.
       close: async () => {
         connection = null;
-        if (database.isOpen() && !sqlite.capi.sqlite3_get_autocommit(database)) {
-          database.exec('ROLLBACK');
-        }
+        // Returns an error code, without throwing, if no transaction is open.
+        if (database.isOpen()) sqlite.capi.sqlite3_exec(database, 'ROLLBACK', 0, 0, 0);
       },
     };
   }

@@ -58,7 +58,7 @@ async function composeServices(
     systemSearchIndex &&
     startSystemSearchSync({ database, systemSearchIndex, libraryStore, settingsStore });
 
-  // Nothing waits for the recovery, which may prompt the user. If it fails, the next launch retries.
+  // Nothing waits for the recovery, which may prompt the user. The next launch retries a failure.
   const recoverWritesOnce = once(() => adapters.recoverInterruptedWrites().catch(noop));
   const unsubscribeFromLibrary = libraryStore.subscribe(({ access }) => {
     if (isAccessGranted(access)) void recoverWritesOnce();

@@ -5,7 +5,7 @@ import type { PhotoAsset } from '@/types/photoLibrary';
 import type { TestApp } from './TestApp';
 
 /** Runs `callback` each time a photo has been read, before the recognizer returns its lines. */
-export function onRecognize(app: TestApp, assetId: string, callback: () => unknown) {
+export function interceptRecognition(app: TestApp, assetId: string, callback: () => unknown) {
   const { recognizer } = app.platform;
   const recognize = recognizer.recognize.bind(recognizer);
   const assetUri = app.library.getPhotoUri(assetId);
@@ -22,7 +22,7 @@ export function blockRecognition(app: TestApp, assetId: string) {
   const unblocked = new Promise<void>((resolve) => (unblock = resolve));
   let readCount = 0;
   const blocked = new Promise<void>((resolve) => {
-    onRecognize(app, assetId, () => {
+    interceptRecognition(app, assetId, () => {
       if (++readCount > 1) return;
       // A macrotask, so that the other photos of the batch finish first.
       setTimeout(resolve);

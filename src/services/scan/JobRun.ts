@@ -68,11 +68,13 @@ export class JobRun {
         await pruneBaseline(database);
         return this.updateJob({ state: 'done', finishedAt });
       }
+      // Started before the batch, so that it has usually elapsed when the batch is committed.
+      const eventLoopTurn = yieldToEventLoop();
       // After a crash, each suspect is a batch of its own, so that a second crash identifies it.
       await this.processBatch(items[0].crashState ? [items[0]] : items);
       if (this.hasEngineFailed) throw new EngineFailureError(MAX_CONSECUTIVE_ENGINE_ERRORS);
       // Android runs no timer in the background, so an aborted run must not wait for one.
-      await raceWithAbort(yieldToEventLoop(), this.signal);
+      await raceWithAbort(eventLoopTurn, this.signal);
     }
   }
 

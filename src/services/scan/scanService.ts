@@ -8,7 +8,8 @@ import type { ScanPauseReason, ScanScope, ScanService } from '@/types/scan';
 
 import { createJobController } from './jobController';
 import type { ScanDependencies } from './scanDependencies';
-import { parseScope, selectByFilter, selectByScope, serializeScope } from './scanScope';
+import { parseScope, serializeScope } from './scanScope';
+import { createScopeCounter } from './scopeCounter';
 
 // Every other cause may have been resolved while the user was away, and is cheap to try again.
 const MANUAL_RESUME_REASONS: ScanPauseReason[] = ['user', 'engine-errors'];
@@ -85,6 +86,7 @@ export function createScanService(
 
   return {
     store: controller.store,
+    countScope: createScopeCounter(dependencies, controller.waitUntilStopped),
     getLastScope: () => parseScope(settings.store.getState().lastScope),
     startScan: (scope, filter) => commandMutex.runExclusive(() => startScan(scope, filter)),
     pauseScan: () => commandMutex.runExclusive(() => controller.pauseJob('user')),
@@ -99,14 +101,6 @@ export function createScanService(
         await commandMutex.waitForUnlock();
         await controller.waitUntilStopped();
       } while (controller.isRunning());
-    },
-
-    async countScope(scope, filter = 'pending') {
-      const { photos } = await libraryService.takeSnapshot();
-      const photosInScope = await selectByScope(photos, scope, library, getCurrentTime());
-      const { recognitionLanguages } = settings.store.getState();
-      const pendingPhotos = selectByFilter(photosInScope, filter, recognitionLanguages);
-      return { total: photosInScope.length, pending: pendingPhotos.length };
     },
 
     async rescanPhoto(assetId) {

@@ -7,8 +7,10 @@ import { classifyConnectionErrors, DatabaseError } from './databaseErrors';
 import { MIGRATIONS } from './migrations';
 import { createSerializedDatabase } from './serializedDatabase';
 
+// page_size applies only to a new file, and only before WAL. Its default differs between builds.
 const CONNECTION_PRAGMAS = `
   PRAGMA busy_timeout = 3000;
+  PRAGMA page_size = 8192;
   PRAGMA journal_mode = WAL;
   PRAGMA foreign_keys = ON;
   PRAGMA secure_delete = ON;

@@ -27,7 +27,7 @@ const SELECT_FIRST_FREE_KEYS = `
   ORDER BY photo_index
 `;
 
-/** Returns one unused photo key per creation time. Takes fewer than `KEYS_PER_SECOND` times. */
+/** Returns one unused key per photo. `creationTimes.length` must be below `KEYS_PER_SECOND`. */
 export async function allocatePhotoKeys(
   transaction: SqlExecutor,
   creationTimes: EpochMs[],

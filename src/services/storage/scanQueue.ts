@@ -28,8 +28,8 @@ export function enqueueItems(
   return executeInPages(
     executor,
     `INSERT INTO scan_queue (asset_id, has_failed_before)
-     SELECT value ->> 'assetId', value ->> 'hasFailedBefore' FROM json_each(?)`,
-    items,
+     SELECT value ->> 0, value ->> 1 FROM json_each(?)`,
+    items.map((item) => [item.assetId, item.hasFailedBefore]),
   );
 }
 

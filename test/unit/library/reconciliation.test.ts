@@ -1,7 +1,12 @@
-import { noop } from 'es-toolkit';
+import { delay, noop } from 'es-toolkit';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 
-import { interceptListing, recordStatements, rejectCall } from '../../support/faultInjection';
+import {
+  interceptListing,
+  recordStatements,
+  rejectCall,
+  startBlockedScan,
+} from '../../support/faultInjection';
 import { createPhoto, createPhotos, getTimeDaysAgo } from '../../support/photoFixtures';
 import { TestApp } from '../../support/TestApp';
 
@@ -209,6 +214,22 @@ describe('cost', () => {
     await Promise.all([7, 30].map((days) => app.services.scan.countScope({ type: 'days', days })));
 
     expect(listPhotos).toHaveBeenCalledOnce();
+  });
+
+  test('after a slow listing, a count during a scan waits until the scan stops', async () => {
+    app.library.putPhoto(createPhoto('added'));
+    const unblock = await startBlockedScan(app, 'added');
+    interceptListing(app, (page) => {
+      app.platform.clock.currentTime += 60_000;
+      return page;
+    });
+    await app.services.scan.countScope({ type: 'all' });
+
+    const counts = app.services.scan.countScope({ type: 'all' });
+    await delay(50);
+    unblock();
+
+    expect(await counts).toEqual({ total: 5, pending: 0 });
   });
 
   test('a reconciliation makes no call per photo and reads no text', async () => {

@@ -1,5 +1,5 @@
 import { delay, uniq } from 'es-toolkit';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { RemainingTimeEstimator } from '@/services/scan/remainingTime';

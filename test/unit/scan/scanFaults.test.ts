@@ -7,7 +7,7 @@ import {
   crashAtDatabaseCall,
   failStatements,
   interceptListing,
-  onRecognize,
+  interceptRecognition,
   recordStatements,
   rejectCall,
   startBlockedScan,
@@ -54,7 +54,7 @@ describe('a photo that terminates the app', () => {
   async function scanThroughThreeLaunches(fatalId: string) {
     const app = await TestApp.launch(createPhotos(45));
     const fault = { isActive: true };
-    onRecognize(app, fatalId, () => fault.isActive && app.crashProcess());
+    interceptRecognition(app, fatalId, () => fault.isActive && app.crashProcess());
     await app.runScan();
     await app.launchProcess();
     await app.crashed;
@@ -111,7 +111,7 @@ describe('a photo that terminates the app', () => {
 describe('recognizer faults', () => {
   test('a photo on which the recognizer hangs times out', async () => {
     const app = await TestApp.launch(createPhotos(3));
-    onRecognize(app, 'p1', () => new Promise(noop));
+    interceptRecognition(app, 'p1', () => new Promise(noop));
     vi.useFakeTimers();
 
     const [job] = await Promise.all([app.runScan(), vi.runAllTimersAsync()]);

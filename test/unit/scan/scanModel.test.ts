@@ -1,5 +1,5 @@
 import { noop } from 'es-toolkit';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { FakeSystemSearchIndex } from '../../../dev/fakes/FakeSystemSearchIndex';

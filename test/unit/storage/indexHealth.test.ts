@@ -8,7 +8,7 @@ import { failStatements } from '../../support/faultInjection';
 import { createPhotos } from '../../support/photoFixtures';
 import { TestApp } from '../../support/TestApp';
 
-const SQLITE_PAGE_SIZE = 4096;
+const SQLITE_PAGE_SIZE = 8192;
 
 // The ways in which sqlite-wasm and expo-sqlite (iOS, Android, Android's execAsync) report errors.
 const MESSAGE_FORMATS = [

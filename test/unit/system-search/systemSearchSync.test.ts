@@ -91,7 +91,7 @@ test('the setting empties and refills the system index', async () => {
   await expect.poll(getItemIds, { timeout: 10_000 }).toHaveLength(450);
 });
 
-test('Clear index outlasts a system write that is in progress', async () => {
+test('Clear index also removes the items of a system write in progress', async () => {
   const upsertItems = systemSearchIndex.upsertItems.bind(systemSearchIndex);
   systemSearchIndex.upsertItems = (items) => delay(20).then(() => upsertItems(items));
   await app.services.scan.rescanPhoto('p0');
