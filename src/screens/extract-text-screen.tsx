@@ -58,7 +58,7 @@ export function ExtractTextScreen({ navigation, route }: ScreenProps<'ExtractTex
         Extract text
       </AppText>
       <Image
-        alt="The shared photo"
+        accessibilityLabel="The shared photo"
         source={image.uri}
         cachePolicy="none"
         style={styles.thumbnail}

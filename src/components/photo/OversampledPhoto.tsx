@@ -35,7 +35,7 @@ export function OversampledPhoto({
     <View style={styles.frame}>
       <PhotoImage
         photo={photo}
-        alt="Photo"
+        accessibilityLabel="Photo"
         contentFit="contain"
         cachePolicy="none"
         style={{

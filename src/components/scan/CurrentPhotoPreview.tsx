@@ -17,7 +17,7 @@ export function CurrentPhotoPreview(): ReactElement {
       {currentPhoto && (
         <PhotoImage
           photo={currentPhoto}
-          alt="The photo being scanned"
+          accessibilityLabel="The photo being scanned"
           // Keeps the previous photo on screen until the next one has loaded.
           recyclingKey={null}
           cachePolicy="none"

@@ -11,7 +11,7 @@ export function PhotoImage({ photo, ...imageProps }: PhotoImageProps): ReactElem
   const cacheKey = `${photo.assetId}@${photo.modifiedAt}`;
   return (
     <Image
-      alt=""
+      accessibilityLabel=""
       source={{ uri: library.getPhotoUri(photo.assetId), cacheKey }}
       recyclingKey={cacheKey}
       // A disk cache would keep copies of photos that the user has deleted.
