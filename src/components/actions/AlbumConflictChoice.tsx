@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/ui/AppText';
+import { AnnouncedText } from '@/components/ui/AnnouncedText';
 import { Button } from '@/components/ui/Button';
 import { useStores } from '@/hooks/appContext';
 import type { AlbumConflict } from '@/types/actions';
@@ -10,9 +10,9 @@ export function AlbumConflictChoice({ conflict }: { conflict: AlbumConflict }): 
   const { existingAlbum, alternativeTitle } = conflict;
   return (
     <>
-      <AppText role="alert" variant="body" color="textSecondary">
+      <AnnouncedText role="alert" variant="body" color="textSecondary">
         {`An album named “${existingAlbum.title}” already exists.`}
-      </AppText>
+      </AnnouncedText>
       <Button
         label="Add to existing album"
         variant="accent"

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { AnnouncedText } from '@/components/ui/AnnouncedText';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
@@ -71,9 +72,9 @@ export function ResultActionForm({ target, errorMessage }: ResultActionFormProps
         />
       )}
       {errorMessage !== null && (
-        <AppText role="alert" variant="label" color="danger">
+        <AnnouncedText role="alert" variant="label" color="danger">
           {errorMessage}
-        </AppText>
+        </AnnouncedText>
       )}
       <AppText variant={isSupported ? 'caption' : 'body'} color="textSecondary">
         {type === 'keyword'

@@ -2,7 +2,7 @@ import { sumBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { AnnouncedText } from '@/components/ui/AnnouncedText';
 import { Button } from '@/components/ui/Button';
 import { RowContent } from '@/components/ui/RowContent';
 import { LIST_ROW } from '@/styles/metrics';
@@ -16,9 +16,9 @@ export function ResultActionOutcome({ summary, onDone }: ResultActionOutcomeProp
   const failedCount = sumBy(summary.failures, (failure) => failure.count);
   return (
     <>
-      <AppText role="alert" variant="button">
+      <AnnouncedText role="alert" variant="button">
         {`${formatNumber(summary.addedCount)} added, ${formatNumber(failedCount)} failed`}
-      </AppText>
+      </AnnouncedText>
       <View>
         {summary.failures.map(({ reason, count }) => (
           <View key={reason} accessible style={LIST_ROW}>

@@ -1,43 +1,46 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
 import { AppText } from '@/components/ui/AppText';
 import { useToastStore } from '@/hooks/appContext';
-import { RADII } from '@/styles/metrics';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAppLayout } from '@/hooks/useAppLayout';
+import { GUTTER, RADII } from '@/styles/metrics';
 
+const MAX_TOAST_WIDTH = 400;
 const TOAST_DURATION_MS = 4000;
 /** Clears the toolbars and footer buttons. */
 const BOTTOM_OFFSET = 84;
 
 export function ToastHost(): ReactElement {
   const { toastId, message, isVisible, hideToast } = useToastStore((state) => state);
-
-  useEffect(() => {
-    // The snackbar is a live region, which VoiceOver does not support.
-    if (toastId > 0 && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
-  }, [toastId, message]);
+  const width = Math.min(MAX_TOAST_WIDTH, useAppLayout().width - 2 * GUTTER);
+  useAnnouncement(isVisible ? message : null);
 
   return (
-    <Snackbar
-      key={toastId}
-      testID="toast"
-      visible={isVisible}
-      duration={TOAST_DURATION_MS}
-      elevation={0}
-      pointerEvents="none"
-      wrapperStyle={styles.wrapper}
-      style={styles.toast}
-      onDismiss={hideToast}
-    >
-      <AppText variant="rowTitle" color="onDark" isCentered>
-        {message}
-      </AppText>
-    </Snackbar>
+    <View style={styles.host}>
+      <Snackbar
+        key={toastId}
+        testID="toast"
+        visible={isVisible}
+        duration={TOAST_DURATION_MS}
+        elevation={0}
+        pointerEvents="none"
+        wrapperStyle={styles.wrapper}
+        style={[styles.toast, { width }]}
+        onDismiss={hideToast}
+      >
+        <AppText variant="rowTitle" color="onDark" isCentered>
+          {message}
+        </AppText>
+      </Snackbar>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  host: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   wrapper: { bottom: BOTTOM_OFFSET, alignItems: 'center' },
-  toast: { width: '88%', maxWidth: 400, borderRadius: RADII.banner },
+  toast: { borderRadius: RADII.banner },
 });

@@ -1,9 +1,10 @@
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { InertView } from '@/components/ui/InertView';
 import { StatusMessage } from '@/components/ui/StatusMessage';
 import { usePlatform } from '@/hooks/appContext';
+import { useLoadStatus } from '@/hooks/useLoadStatus';
 import { RADII } from '@/styles/metrics';
 import { createStylesHook, useThemeName } from '@/styles/theme';
 import type { Coordinates } from '@/types/common';
@@ -11,25 +12,12 @@ import { formatCoordinates } from '@/utils/formatting';
 
 const MAP_LOAD_TIMEOUT_MS = 8000;
 
-type MapStatus = 'loading' | 'loaded' | 'failed';
-
 /** Shows the coordinates as text until the map has loaded, and instead of a map that fails. */
 export function LocationMap({ coordinates }: { coordinates: Coordinates }): ReactElement {
   const styles = useStyles();
   const themeName = useThemeName();
   const { PinMap } = usePlatform();
-  const [status, setStatus] = useState<MapStatus>('loading');
-  const handleError = useCallback(() => setStatus('failed'), []);
-  const handleLoad = useCallback(
-    () => setStatus((previous) => (previous === 'loading' ? 'loaded' : previous)),
-    [],
-  );
-
-  useEffect(() => {
-    if (status !== 'loading') return;
-    const timer = setTimeout(handleError, MAP_LOAD_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, [status, handleError]);
+  const { status, handleLoad, handleError } = useLoadStatus(MAP_LOAD_TIMEOUT_MS);
 
   return (
     <View style={styles.card}>

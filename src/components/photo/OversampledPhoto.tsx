@@ -30,22 +30,26 @@ export function OversampledPhoto({
     MAX_DECODED_EDGE / Math.max(size.width, size.height),
   );
   const factor = pixelsPerPoint / PixelRatio.get();
+  const oversampledStyle = {
+    width: Math.round(size.width * factor),
+    height: Math.round(size.height * factor),
+    transform: [{ scale: 1 / factor }],
+  };
 
   return (
     <View style={styles.frame}>
-      <PhotoImage
-        photo={photo}
-        accessibilityLabel="Photo"
-        contentFit="contain"
-        cachePolicy="none"
-        style={{
-          width: Math.round(size.width * factor),
-          height: Math.round(size.height * factor),
-          transform: [{ scale: 1 / factor }],
-        }}
-        onLoad={({ source }) => onLoad({ width: source.width, height: source.height })}
-        onError={onError}
-      />
+      {/* The transform is on a parent, because iOS includes an image's own in its decode size. */}
+      <View style={oversampledStyle}>
+        <PhotoImage
+          photo={photo}
+          accessibilityLabel="Photo"
+          contentFit="contain"
+          cachePolicy="none"
+          style={StyleSheet.absoluteFill}
+          onLoad={({ source }) => onLoad({ width: source.width, height: source.height })}
+          onError={onError}
+        />
+      </View>
     </View>
   );
 }

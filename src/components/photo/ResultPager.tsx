@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { AnnouncedText } from '@/components/ui/AnnouncedText';
 import { IconButton } from '@/components/ui/IconButton';
 import { RADII } from '@/styles/metrics';
 import { createStylesHook } from '@/styles/theme';
@@ -20,9 +20,9 @@ export function ResultPager({ index, count, onStep }: ResultPagerProps): ReactEl
         style={styles.button}
         onPress={() => onStep(-1)}
       />
-      <AppText aria-live="polite" variant="label" color="onDark" maxFontSizeMultiplier={1.3}>
+      <AnnouncedText variant="label" color="onDark" maxFontSizeMultiplier={1.3}>
         {`${index + 1} / ${count}`}
-      </AppText>
+      </AnnouncedText>
       <IconButton
         isOverPhoto
         icon="chevron-right"

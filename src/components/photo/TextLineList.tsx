@@ -1,4 +1,5 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { noop } from 'es-toolkit';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -56,6 +57,8 @@ export function TextLineList({ header, lines, selection }: TextLineListProps): R
         selectedIndexes.has(index) && styles.selectedLine,
       ]}
       onPress={() => toggleLine(index)}
+      // A long press selects text. Without this handler its release would count as a press.
+      onLongPress={noop}
     >
       <HighlightedText selectable snippet={line} variant="body" />
     </Touchable>

@@ -1,8 +1,9 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { fitContainer, ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
 
 import { AppText } from '@/components/ui/AppText';
+import { useLoadStatus } from '@/hooks/useLoadStatus';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { MIN_TOUCH_SIZE } from '@/styles/metrics';
 import type { PhotoDetail } from '@/types/library';
@@ -13,6 +14,8 @@ import { OversampledPhoto } from './OversampledPhoto';
 import { TextBoxOverlay } from './TextBoxOverlay';
 import type { LineSelection } from './useLineSelection';
 
+/** Offline, iOS reports neither success nor failure for a photo that is only in iCloud. */
+const PHOTO_LOAD_TIMEOUT_MS = 15_000;
 const MIN_SWIPE_DISTANCE = 56;
 const MAX_UNZOOMED_SCALE = 1.05;
 /** Relative to the scale at which the photo covers the viewer, so a tall screenshot zooms further. */
@@ -42,19 +45,8 @@ export function ZoomablePhoto({
   const [viewerSize, handleLayout] = useMeasuredSize();
   // The decoded image is upright, while the library's size can be missing.
   const [decodedSize, setDecodedSize] = useState<Size | null>(null);
-  const [hasLoadFailed, setHasLoadFailed] = useState(false);
-
-  if (!viewerSize || hasLoadFailed) {
-    return (
-      <View style={styles.viewer} onLayout={handleLayout}>
-        {hasLoadFailed && (
-          <AppText variant="body" color="onDark" isCentered>
-            This photo cannot be shown.
-          </AppText>
-        )}
-      </View>
-    );
-  }
+  const { status, handleLoad, handleError } = useLoadStatus(PHOTO_LOAD_TIMEOUT_MS);
+  if (!viewerSize) return <View style={styles.viewer} onLayout={handleLayout} />;
 
   const photoSize = fitContainer(getAspectRatio(decodedSize ?? detail), viewerSize);
   const coverScale = Math.max(
@@ -94,10 +86,13 @@ export function ZoomablePhoto({
           <OversampledPhoto
             photo={detail}
             size={photoSize}
-            onLoad={(size) => setDecodedSize((previous) => previous ?? size)}
-            onError={() => setHasLoadFailed(true)}
+            onLoad={(size) => {
+              setDecodedSize((previous) => previous ?? size);
+              handleLoad();
+            }}
+            onError={handleError}
           />
-          {areBoxesVisible && (
+          {areBoxesVisible && status === 'loaded' && (
             <TextBoxOverlay
               boxes={detail.blocks}
               lines={lines}
@@ -106,10 +101,19 @@ export function ZoomablePhoto({
           )}
         </View>
       </ResumableZoom>
+      <View style={styles.statusOverlay}>
+        {status === 'loading' && <ActivityIndicator aria-label="Loading the photo" />}
+        {status === 'failed' && (
+          <AppText variant="body" color="onDark" isCentered>
+            This photo cannot be shown.
+          </AppText>
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  viewer: { flex: 1, justifyContent: 'center', marginBottom: 8 },
+  viewer: { flex: 1, marginBottom: 8 },
+  statusOverlay: { ...StyleSheet.absoluteFill, justifyContent: 'center', pointerEvents: 'none' },
 });

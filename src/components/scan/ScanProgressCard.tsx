@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { AnnouncedText } from '@/components/ui/AnnouncedText';
 import { AppText } from '@/components/ui/AppText';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useScanStore } from '@/hooks/appContext';
@@ -43,9 +44,9 @@ export function ScanProgressCard(): ReactElement | null {
         {describeProgress(job, remainingMs)}
       </AppText>
       {pauseReason && (
-        <AppText role="alert" variant="rowTitle">
+        <AnnouncedText role="alert" variant="rowTitle">
           {PAUSE_MESSAGES[pauseReason]}
-        </AppText>
+        </AnnouncedText>
       )}
     </View>
   );

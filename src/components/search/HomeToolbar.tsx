@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,7 +23,7 @@ export function HomeToolbar(): ReactElement {
   const hasResults = useSearchStore((state) => countResults(state) > 0);
   const isSelecting = useSelectionStore((state) => state.isSelecting);
   const hasSelection = useSelectionStore((state) => state.selectedIds.size > 0);
-  useBackButton(isSelecting ? endSelection : null);
+  useBackButton(useIsFocused() && isSelecting ? endSelection : null);
 
   const color = isSelecting ? 'onDark' : 'text';
   const canAct = isSelecting ? hasSelection : hasResults;

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AnnouncedText } from '@/components/ui/AnnouncedText';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { useLibraryStore, useScanStore } from '@/hooks/appContext';
@@ -26,10 +27,10 @@ export function NoMatchesMessage(): ReactElement {
   const hasPhotosToScan = counts.unscanned + counts.changed > 0;
 
   return (
-    <View aria-live="polite" style={styles.message}>
-      <AppText role="heading" variant="sheetTitle" isCentered>
+    <View style={styles.message}>
+      <AnnouncedText role="heading" variant="sheetTitle" isCentered>
         No photos contain this text
-      </AppText>
+      </AnnouncedText>
       <AppText variant="body" color="textSecondary" isCentered>
         {describeUnsearchedPhotos(counts) ?? 'Try a shorter word, or another word from the photo.'}
       </AppText>

@@ -62,7 +62,8 @@ export function ResultGrid({ width, activeAssetId, onOpenPhoto }: ResultGridProp
     return (
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, styles.emptyContent]}
+        // With a query the keyboard is open, and would cover a centred message.
+        contentContainerStyle={[styles.content, query === '' && styles.emptyContent]}
         onScrollBeginDrag={Keyboard.dismiss}
       >
         <ResultsHeader />

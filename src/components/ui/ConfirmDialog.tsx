@@ -2,12 +2,15 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 
-import { RADII } from '@/styles/metrics';
+import { useAppLayout } from '@/hooks/useAppLayout';
+import { GUTTER, RADII } from '@/styles/metrics';
 import { createStylesHook } from '@/styles/theme';
 
 import { AppText } from './AppText';
 import { ButtonRow } from './ButtonRow';
 import { ModalPortal } from './ModalLayer';
+
+const MAX_DIALOG_WIDTH = 420;
 
 type ConfirmDialogProps = {
   title: string;
@@ -28,6 +31,10 @@ export function ConfirmDialog({
   onClose,
 }: ConfirmDialogProps): ReactElement {
   const styles = useStyles();
+  const layout = useAppLayout();
+  // On iOS, Paper applies a dialog's maxWidth and maxHeight to the wrong one of its two views.
+  const width = Math.min(MAX_DIALOG_WIDTH, layout.width - 2 * GUTTER);
+  const maxHeight = layout.height * 0.75;
 
   function handleConfirm(): void {
     onClose();
@@ -37,8 +44,11 @@ export function ConfirmDialog({
   return (
     <ModalPortal>
       <View role="alertdialog" aria-label={title} style={StyleSheet.absoluteFill}>
-        <Dialog visible onDismiss={onClose} style={styles.dialog}>
-          <ScrollView style={styles.scrollView} contentContainerStyle={styles.content}>
+        <Dialog visible onDismiss={onClose} style={[styles.dialog, { width }]}>
+          <ScrollView
+            style={[styles.scrollView, { maxHeight }]}
+            contentContainerStyle={styles.content}
+          >
             <AppText role="heading" variant="sheetTitle">
               {title}
             </AppText>
@@ -65,9 +75,7 @@ export function ConfirmDialog({
 const useStyles = createStylesHook((colors) => ({
   dialog: {
     alignSelf: 'center',
-    width: '88%',
-    maxWidth: 420,
-    maxHeight: '90%',
+    marginHorizontal: 0,
     borderRadius: RADII.card,
     backgroundColor: colors.elevated,
   },

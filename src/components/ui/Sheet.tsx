@@ -57,7 +57,8 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const marginHorizontal = Math.max(0, (useAppLayout().width - MAX_SHEET_WIDTH) / 2);
+  const { width } = useAppLayout();
+  const marginHorizontal = Math.max(0, (width - MAX_SHEET_WIDTH) / 2);
   useBackButton(isDismissible ? onClose : noop);
 
   const renderBackdrop = useCallback(
@@ -79,6 +80,8 @@ export function Sheet({
     <ModalPortal>
       <View role="dialog" aria-label={title} aria-modal style={StyleSheet.absoluteFill}>
         <BottomSheet
+          // The sheet reads the screen height once, so after a rotation it misjudges the keyboard.
+          key={width}
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}

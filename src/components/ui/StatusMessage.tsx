@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AnnouncedText } from './AnnouncedText';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
@@ -23,10 +24,10 @@ export function StatusMessage({
   return (
     <View style={styles.message}>
       <IconBadge icon={icon} background="accentContainer" isLarge />
-      <View aria-live="polite" style={styles.texts}>
-        <AppText role="heading" variant="sheetTitle" isCentered>
+      <View style={styles.texts}>
+        <AnnouncedText role="heading" variant="sheetTitle" isCentered>
           {title}
-        </AppText>
+        </AnnouncedText>
         {description !== undefined && (
           <AppText variant="body" color="textSecondary" isCentered>
             {description}
