@@ -10,6 +10,7 @@ const GROUP_NAME = 'Shared with the extension';
 // Paths are relative to the project root.
 const SOURCE_PATHS = [
   'modules/index-storage/ios/IndexLocation.swift',
+  'modules/text-recognition/ios/EncodedImage.swift',
   'modules/text-recognition/ios/VisionTextReader.swift',
 ];
 const FONT_PATHS = ['400Regular', '700Bold', '900Black'].map(

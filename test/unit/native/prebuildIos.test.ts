@@ -149,6 +149,7 @@ describe('the photo-editing extension', () => {
   it('compiles the sources that it shares with the modules', () => {
     expect(listExtensionFiles().sourcePaths).toEqual([
       'modules/index-storage/ios/IndexLocation.swift',
+      'modules/text-recognition/ios/EncodedImage.swift',
       'modules/text-recognition/ios/VisionTextReader.swift',
     ]);
   });
