@@ -3,12 +3,12 @@ import type { PhotoAsset } from '@/types/photoLibrary';
 import type { NativePhoto } from '@modules/photo-library';
 
 /**
- * On iOS `modifiedAt` also changes for a favourite, a keyword or a view, whereas `editedAt`
- * changes only for an edit or a revert. A photo that was never edited reports its creation time.
+ * On iOS `modifiedAt` also changes for a favourite, a keyword or a view, and `editedAt` needs
+ * iOS 18. An unedited photo therefore reports 0, which no metadata change or iOS upgrade affects.
  */
-function getContentModificationTime({ createdAt, modifiedAt, editedAt }: NativePhoto): number {
-  if (editedAt === undefined) return modifiedAt;
-  return editedAt || createdAt;
+function getContentModificationTime({ modifiedAt, isEdited, editedAt }: NativePhoto): number {
+  if (isEdited === false) return 0;
+  return editedAt ?? modifiedAt;
 }
 
 export function toPhotoAsset(photo: NativePhoto): PhotoAsset {

@@ -157,11 +157,24 @@ describe('toPhotoAsset', () => {
   });
 
   test.each([
-    ['the creation time if the photo was never edited', 0, 1000],
-    ['the time of the last edit or revert', 5000, 5000],
-    ['the modification time if the system has no edit time', undefined, 9000],
-  ])('modifiedAt is %s', (_name, editedAt, expectedTime) => {
-    expect(toPhotoAsset({ ...PHOTO, editedAt }).modifiedAt).toBe(expectedTime);
+    ['an Android photo', 9000, {}],
+    ['an edited photo on iOS 17', 9000, { isEdited: true }],
+    ['an edited photo on iOS 18', 5000, { isEdited: true, editedAt: 5000 }],
+    ['a reverted photo on iOS 18', null, { isEdited: false, editedAt: 7000 }],
+  ])('modifiedAt of %s is %s', (_name, expectedTime, editFields) => {
+    expect(toPhotoAsset({ ...PHOTO, ...editFields }).modifiedAt).toBe(expectedTime);
+  });
+
+  test.each([
+    ['an upgrade from iOS 17 to 18', { editedAt: 0 }],
+    ['a favourite', { modifiedAt: 9500 }],
+    ['an adjusted date', { createdAt: 2000, modifiedAt: 9500 }],
+  ])('%s keeps modifiedAt of an unedited iOS photo', (_name, changedFields) => {
+    const photo = { ...PHOTO, isEdited: false };
+
+    expect(toPhotoAsset({ ...photo, ...changedFields }).modifiedAt).toBe(
+      toPhotoAsset(photo).modifiedAt,
+    );
   });
 });
 
