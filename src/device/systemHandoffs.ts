@@ -8,6 +8,7 @@ import { Platform } from 'react-native';
 import type { SystemHandoffs } from '@/types/system';
 
 import { createTextDocumentSharer } from './textDocumentSharing';
+import { createUrlOpener } from './urlOpener';
 
 /** Undocumented, but iOS has no public call that opens the Photos app or one photo in it. */
 const IOS_PHOTOS_APP_URL = 'photos-redirect://';
@@ -17,14 +18,7 @@ type PlatformHandoffs = Pick<
   'mapsUrlFormat' | 'canOpenSinglePhoto' | 'canPlaceCalls' | 'openInPhotos'
 >;
 
-async function openUrl(url: string): Promise<void> {
-  try {
-    await Linking.openURL(url);
-  } catch {
-    // The original error quotes the URL, which holds recognised text.
-    throw new Error(`openURL failed for the scheme "${url.split(':')[0]}"`);
-  }
-}
+const openUrl = createUrlOpener(Linking, Platform.OS);
 
 function createIosHandoffs(): PlatformHandoffs {
   // An iPad accepts tel: URLs even when it cannot place the call.

@@ -32,7 +32,10 @@ export function createPhotoKitWriter(dependencies: Dependencies): LibraryWriter 
     } catch {
       if (assetIds.length === 1) return ['refused'];
       const statuses: KeywordStatus[] = [];
-      for (const assetId of assetIds) statuses.push(...(await addKeywordToBatch([assetId], label)));
+      for (const assetId of assetIds) {
+        if (statuses.includes('consentDeclined')) statuses.push('consentDeclined');
+        else statuses.push(...(await addKeywordToBatch([assetId], label)));
+      }
       return statuses;
     }
   }

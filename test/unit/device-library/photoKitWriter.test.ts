@@ -76,6 +76,16 @@ describe('addKeyword', () => {
     expect(await addKeyword(['a', 'b', 'c'])).toEqual([null, WRITE_FAIL_REASONS.refused, null]);
   });
 
+  test('stops the per-asset retries once the user declines', async () => {
+    keywordsModule.addKeyword
+      .mockRejectedValueOnce(new Error('Simulated failure'))
+      .mockResolvedValueOnce(['consentDeclined']);
+
+    expect(await addKeyword(['a', 'b', 'c'])).toEqual(
+      Array(3).fill(WRITE_FAIL_REASONS.consentDeclined),
+    );
+  });
+
   test('reports progress after each batch', async () => {
     const onProgress = vi.fn();
 
