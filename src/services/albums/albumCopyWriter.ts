@@ -1,4 +1,3 @@
-import { Mutex } from 'async-mutex';
 import { noop } from 'es-toolkit';
 
 import { isWholeLibraryAccessible, listAssets } from '@/services/library/librarySnapshot';
@@ -27,7 +26,10 @@ export type AlbumDirectory = { volumeName: string; relativePath: string };
 
 export interface AlbumFileSystem {
   listAlbumDirectories(): Promise<(PhotoAlbum & AlbumDirectory)[]>;
-  /** Copies the unredacted file and returns the asset id of the copy, which no app can see yet. */
+  /**
+   * Copies the unredacted file and, where the system permits it, its modification time.
+   * Returns the asset id of the copy, which no other app can see yet.
+   */
   createPendingCopy(assetId: string, directory: AlbumDirectory): Promise<string>;
   publishCopy(copyId: string): Promise<void>;
   /** Does nothing if the copy is already published. */
@@ -41,6 +43,8 @@ type Dependencies = {
   /** The library with album copies visible. */
   systemLibrary: PhotoLibrary;
   files: AlbumFileSystem;
+  /** Restores a file that a keyword write left half-written, or rejects. */
+  recoverPhoto(assetId: string): Promise<void>;
 };
 
 type AlbumCopyWriter = Pick<LibraryWriter, 'listWritableAlbums' | 'addToAlbum'> & {
@@ -55,10 +59,9 @@ const PRIMARY_VOLUME_NAME = 'external_primary';
 /** MediaStore accepts a new image only under these top-level directories. */
 const WRITABLE_PATH_PATTERN = /^(Pictures|DCIM)\//i;
 
+/** Writes must not overlap: both would find a photo missing from the album and copy it twice. */
 export function createAlbumCopyWriter(dependencies: Dependencies): AlbumCopyWriter {
-  const { database, library, systemLibrary, files } = dependencies;
-  // Two overlapping actions would both find a photo missing from the album and copy it twice.
-  const mutex = new Mutex();
+  const { database, library, systemLibrary, files, recoverPhoto } = dependencies;
 
   async function listWritableDirectories(): Promise<(PhotoAlbum & AlbumDirectory)[]> {
     const directories = await files.listAlbumDirectories();
@@ -93,6 +96,7 @@ export function createAlbumCopyWriter(dependencies: Dependencies): AlbumCopyWrit
     // `photo` is itself a copy if its original was deleted.
     const originalId = (await findOriginalIds(database, [photo])).get(assetId) ?? assetId;
 
+    await recoverPhoto(assetId);
     const copyId = await files.createPendingCopy(assetId, directory);
     try {
       await insertPendingCopy(database, copyId, originalId);
@@ -130,8 +134,7 @@ export function createAlbumCopyWriter(dependencies: Dependencies): AlbumCopyWrit
   return {
     listWritableAlbums: async () =>
       (await listWritableDirectories()).map(({ id, title }) => ({ id, title })),
-    addToAlbum: (assetIds, target, onProgress) =>
-      mutex.runExclusive(() => addToAlbum(assetIds, target, onProgress)),
-    recoverInterruptedWrites: () => mutex.runExclusive(recoverInterruptedWrites),
+    addToAlbum,
+    recoverInterruptedWrites,
   };
 }

@@ -1,4 +1,3 @@
-import { Mutex } from 'async-mutex';
 import { chunk, noop, once } from 'es-toolkit';
 
 import { LibraryWriteError, type WriteErrorCode } from '@/services/library-writes/writeFailReasons';
@@ -12,25 +11,38 @@ import { recoverKeywordWrite, writeKeyword, type TransactionContext } from './ke
 type Dependencies = Omit<TransactionContext, 'requireConsent'>;
 
 type FileKeywordWriter = Pick<LibraryWriter, 'addKeyword'> & {
+  /** Ends an interrupted write of `assetId`, if any. Rejects if the file may be half-written. */
+  recoverPhoto(assetId: string): Promise<void>;
   recoverInterruptedWrites(): Promise<void>;
 };
 
 /** The limit of `MediaStore.createWriteRequest`. */
 const MAX_ASSETS_PER_CONSENT = 2000;
 
+/** Calls must not overlap: recovery would take a running write for an interrupted one. */
 export function createFileKeywordWriter(dependencies: Dependencies): FileKeywordWriter {
-  const { files } = dependencies;
-  // Recovery must not see the backup of a write that is still running.
-  const mutex = new Mutex();
+  const { files, library } = dependencies;
+
+  async function requestConsent(assetIds: string[]): Promise<void> {
+    if (!(await files.requestWriteConsent(assetIds))) {
+      throw new LibraryWriteError('consentDeclined', 'Write request was declined');
+    }
+  }
 
   /** The context asks for consent once, when the first of `assetIds` needs a write. */
-  function createContext(assetIds: string[]): TransactionContext {
+  function createBatchContext(assetIds: string[]): TransactionContext {
     const requireConsent = once(async () => {
-      if (!(await files.requestWriteConsent(assetIds))) {
-        throw new LibraryWriteError('consentDeclined', 'Write request was declined');
-      }
+      // MediaStore rejects the whole request if it names one deleted photo.
+      const photos = await library.getPhotos(assetIds);
+      await requestConsent(photos.map((photo) => photo.id));
     });
     return { ...dependencies, requireConsent };
+  }
+
+  async function recoverPhoto(assetId: string): Promise<void> {
+    if (!(await listBackupAssetIds(files)).includes(assetId)) return;
+    const requireConsent = (): Promise<void> => requestConsent([assetId]);
+    await recoverKeywordWrite({ ...dependencies, requireConsent }, assetId);
   }
 
   async function addKeywordToPhoto(
@@ -39,9 +51,7 @@ export function createFileKeywordWriter(dependencies: Dependencies): FileKeyword
     label: string,
   ): Promise<void> {
     // A new backup would replace the only intact copy of a half-written photo.
-    if ((await listBackupAssetIds(files)).includes(assetId)) {
-      await recoverKeywordWrite(context, assetId);
-    }
+    await recoverPhoto(assetId);
     await writeKeyword(context, assetId, label);
   }
 
@@ -54,7 +64,7 @@ export function createFileKeywordWriter(dependencies: Dependencies): FileKeyword
     let abortCode: WriteErrorCode | null = null;
 
     for (const batch of chunk(assetIds, MAX_ASSETS_PER_CONSENT)) {
-      const context = createContext(batch);
+      const context = createBatchContext(batch);
       for (const assetId of batch) {
         const errorCode: WriteErrorCode | null =
           abortCode ?? (await catchWriteError(addKeywordToPhoto(context, assetId, label)));
@@ -71,14 +81,10 @@ export function createFileKeywordWriter(dependencies: Dependencies): FileKeyword
   async function recoverInterruptedWrites(): Promise<void> {
     for (const assetId of await listBackupAssetIds(files)) {
       // On failure the backup remains, and the next launch tries again.
-      await recoverKeywordWrite(createContext([assetId]), assetId).catch(noop);
+      await recoverPhoto(assetId).catch(noop);
     }
     await deleteIncompleteBackups(files);
   }
 
-  return {
-    addKeyword: (assetIds, label, onProgress) =>
-      mutex.runExclusive(() => addKeyword(assetIds, label, onProgress)),
-    recoverInterruptedWrites: () => mutex.runExclusive(recoverInterruptedWrites),
-  };
+  return { addKeyword, recoverPhoto, recoverInterruptedWrites };
 }

@@ -38,6 +38,20 @@ async function overwriteAndVerify(
   }
 }
 
+async function beginTransaction(
+  { database, files }: TransactionContext,
+  backup: KeywordBackup,
+): Promise<void> {
+  await saveBackup(files, backup);
+  try {
+    await beginKeywordWrite(database, backup.assetId, backup.dates);
+  } catch (error) {
+    // The photo is unchanged, and its backup may have used the last free space.
+    await deleteBackup(files, backup.assetId);
+    throw error;
+  }
+}
+
 /** Releases the backup of a file that is verified, edited or deleted. */
 async function endTransaction(
   { database, files }: TransactionContext,
@@ -94,21 +108,21 @@ export async function writeKeyword(
   assetId: string,
   label: string,
 ): Promise<void> {
-  const { database, files } = context;
+  const { files } = context;
   const backup = await prepareBackup(context, assetId, label);
   if (!backup) return;
+  const updated = applySplice(backup.original, backup.splice);
 
   await context.requireConsent();
-  await saveBackup(files, backup);
-  // The consent dialog can stay open for any length of time after the file was read.
+  await beginTransaction(context, backup);
+  // This check comes last, because the consent dialog and the database can block for any duration.
   if (!(await files.hasContent(assetId, backup.original))) {
-    await deleteBackup(files, assetId);
+    await endTransaction(context, backup, []);
     throw new LibraryWriteError('concurrentEdit', `Content of ${assetId} changed before write`);
   }
 
   try {
-    await beginKeywordWrite(database, assetId, backup.dates);
-    await overwriteAndVerify(files, backup, applySplice(backup.original, backup.splice));
+    await overwriteAndVerify(files, backup, updated);
   } catch (error) {
     await restoreOriginal(context, backup).catch(() => {
       throw new LibraryWriteError('restoreFailed', `Rollback of ${assetId} failed`);
@@ -140,13 +154,19 @@ export async function recoverKeywordWrite(
     throw new LibraryWriteError('inaccessible', `assetId ${assetId} is not accessible`);
   }
 
-  switch (await readWriteState(files, backup)) {
+  let writeState = await readWriteState(files, backup);
+  if (writeState === 'half-written') {
+    await context.requireConsent();
+    // Another app may have replaced the file while the consent dialog was open.
+    writeState = await readWriteState(files, backup);
+  }
+
+  switch (writeState) {
     case 'intact':
       return commitTransaction(context, backup);
     case 'edited':
       return endTransaction(context, backup, []);
     case 'half-written':
-      await context.requireConsent();
       return restoreOriginal(context, backup);
   }
 }

@@ -1,3 +1,5 @@
+import { Mutex } from 'async-mutex';
+
 import { hideAlbumCopies } from '@/services/albums/albumCopyLibrary';
 import { createAlbumCopyWriter, type AlbumFileSystem } from '@/services/albums/albumCopyWriter';
 import { createFileKeywordWriter } from '@/services/keywords/fileKeywordWriter';
@@ -26,19 +28,25 @@ export function createFileLibraryAdapters(dependencies: Dependencies): LibraryAd
     library,
     systemLibrary,
     files: albumFiles,
+    recoverPhoto: keywordWriter.recoverPhoto,
   });
+  // Shared by both writers, so that a file is never copied while a keyword is written to it.
+  const mutex = new Mutex();
 
   return {
     library,
     writer: {
       capabilities: { keywords: 'file', albums: 'copies' },
-      addKeyword: keywordWriter.addKeyword,
+      addKeyword: (assetIds, label, onProgress) =>
+        mutex.runExclusive(() => keywordWriter.addKeyword(assetIds, label, onProgress)),
       listWritableAlbums: albumWriter.listWritableAlbums,
-      addToAlbum: albumWriter.addToAlbum,
+      addToAlbum: (assetIds, target, onProgress) =>
+        mutex.runExclusive(() => albumWriter.addToAlbum(assetIds, target, onProgress)),
     },
-    async recoverInterruptedWrites() {
-      await keywordWriter.recoverInterruptedWrites();
-      await albumWriter.recoverInterruptedWrites();
-    },
+    recoverInterruptedWrites: () =>
+      mutex.runExclusive(async () => {
+        await keywordWriter.recoverInterruptedWrites();
+        await albumWriter.recoverInterruptedWrites();
+      }),
   };
 }

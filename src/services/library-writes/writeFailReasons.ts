@@ -25,6 +25,9 @@ export const WRITE_FAIL_REASONS = {
 
 export type WriteErrorCode = keyof typeof WRITE_FAIL_REASONS;
 
+/** Android reports errno, and SQLite its result code, only in the message of an error. */
+const STORAGE_FULL_PATTERN = /ENOSPC|database or disk is full/;
+
 /** A write that was refused or failed for a known cause. */
 export class LibraryWriteError extends Error {
   constructor(
@@ -40,6 +43,5 @@ export function getWriteErrorCode(error: unknown): WriteErrorCode {
   if (error instanceof LibraryWriteError) return error.code;
   if (!(error instanceof Error)) return 'refused';
   if ('code' in error && error.code === 'ERR_ORIGINAL_UNAVAILABLE') return 'originalUnavailable';
-  // Android reports errno only in the message of an IOException.
-  return error.message.includes('ENOSPC') ? 'storageFull' : 'refused';
+  return STORAGE_FULL_PATTERN.test(error.message) ? 'storageFull' : 'refused';
 }

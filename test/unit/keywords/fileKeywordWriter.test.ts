@@ -71,9 +71,20 @@ describe('consent', () => {
   });
 
   test('covers at most 2,000 photos per request', async () => {
-    await addKeyword(['jpeg', ...range(1999).map(String), 'png']);
+    const gifIds = range(1999).map(String);
+    gifIds.forEach((assetId) => store.addPhoto(assetId, Buffer.from('GIF89a')));
+
+    await addKeyword(['jpeg', ...gifIds, 'png']);
 
     expect(store.consentRequests.map((assetIds) => assetIds.length)).toEqual([2000, 1]);
+  });
+
+  test('omits a photo that is deleted during the action', async () => {
+    adapters = device.createAdapters(async (methodName) => {
+      if (methodName === 'readOriginal') store.deletePhoto('png');
+    });
+
+    expect(await addKeyword(['jpeg', 'png'])).toEqual([null, WRITE_FAIL_REASONS.inaccessible]);
   });
 
   test('fails every photo when declined', async () => {
@@ -111,13 +122,42 @@ describe('refusals', () => {
     expect(store.getFile('jpeg').content).toEqual(JPEG);
   });
 
-  test('an edit made while the consent dialog is open is kept', async () => {
+  test.each([
+    ['the consent dialog is open', 'requestWriteConsent'],
+    ['the backup is written', 'writeBackupFile'],
+    ['the database is busy', 'execute'],
+  ])('an edit made while %s is kept', async (_name, blockedMethodName) => {
     adapters = device.createAdapters(async (methodName) => {
-      if (methodName === 'requestWriteConsent') store.replaceContent('jpeg', PROGRESSIVE_JPEG);
+      if (methodName === blockedMethodName) store.replaceContent('jpeg', PROGRESSIVE_JPEG);
     });
 
     expect(await addKeyword(['jpeg'])).toEqual([WRITE_FAIL_REASONS.concurrentEdit]);
     expect(store.getFile('jpeg').content).toEqual(PROGRESSIVE_JPEG);
+  });
+});
+
+describe('when the backup leaves no space for the index', () => {
+  beforeEach(() => {
+    adapters = device.createAdapters(async (methodName) => {
+      const isDatabaseWrite = ['execute', 'runTransaction'].includes(methodName);
+      if (isDatabaseWrite) throw new Error('database or disk is full');
+    });
+  });
+
+  test('the fail reason is full storage', async () => {
+    expect(await addKeyword(['jpeg'])).toEqual([WRITE_FAIL_REASONS.storageFull]);
+  });
+
+  test('the photo is unchanged', async () => {
+    await addKeyword(['jpeg']);
+
+    expect(store.getFile('jpeg').content).toEqual(JPEG);
+  });
+
+  test('the backup is deleted', async () => {
+    await addKeyword(['jpeg']);
+
+    expect(store.backupFiles.size).toBe(0);
   });
 });
 

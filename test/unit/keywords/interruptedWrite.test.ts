@@ -22,7 +22,7 @@ test.each([
   ['a truncated file', 'half-written', UPDATED.subarray(0, 1500)],
   ['a zeroed sector', 'half-written', Buffer.from(UPDATED).fill(0, 1024, 1536)],
   [
-    'an interrupted restore',
+    'an extended file that is not yet overwritten',
     'half-written',
     concatParts(ORIGINAL, UPDATED.subarray(ORIGINAL.length)),
   ],
@@ -37,8 +37,12 @@ test.each([
 
 test('a write that stops at any offset is half-written', () => {
   fc.assert(
-    fc.property(fc.integer({ min: SPLICE.start + 2, max: ORIGINAL.length }), (offset) => {
-      const current = concatParts(UPDATED.subarray(0, offset), ORIGINAL.subarray(offset));
+    fc.property(fc.integer({ min: 0, max: ORIGINAL.length - 1 }), (offset) => {
+      const current = concatParts(
+        UPDATED.subarray(0, offset),
+        ORIGINAL.subarray(offset),
+        UPDATED.subarray(ORIGINAL.length),
+      );
 
       expect(classifyContent(current)).toBe('half-written');
     }),

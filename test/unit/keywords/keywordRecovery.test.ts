@@ -18,6 +18,10 @@ function addKeyword(adapters) {
   return adapters.writer.addKeyword([ASSET_ID], LABEL, () => {});
 }
 
+function addToAlbum(adapters) {
+  return adapters.writer.addToAlbum([ASSET_ID], { type: 'new', title: 'Tax' }, () => {});
+}
+
 function recoverWrites(adapters) {
   return adapters.recoverInterruptedWrites();
 }
@@ -95,6 +99,15 @@ test('recovery of a complete write requests no consent', async () => {
   expect(store.consentRequests).toEqual([]);
 });
 
+test('an album copy waits for a running keyword write', async () => {
+  const { store, createAdapters } = await createDeviceWithPhoto();
+  const adapters = createAdapters();
+
+  await Promise.all([addKeyword(adapters), addToAlbum(adapters)]);
+
+  expect(store.listPublishedFiles('Pictures/Tax/')).toMatchObject([{ content: UPDATED_JPEG }]);
+});
+
 describe('a half-written photo', () => {
   let store, adapters;
 
@@ -118,6 +131,32 @@ describe('a half-written photo', () => {
     await addKeyword(adapters);
 
     expect(store.getFile(ASSET_ID).content).toEqual(UPDATED_JPEG);
+  });
+
+  test('keeps an edit made while the consent dialog is open', async () => {
+    const requestWriteConsent = store.requestWriteConsent.bind(store);
+    store.requestWriteConsent = (assetIds) => {
+      store.replaceContent(ASSET_ID, PROGRESSIVE_JPEG);
+      return requestWriteConsent(assetIds);
+    };
+
+    await recoverWrites(adapters);
+
+    expect(store.getFile(ASSET_ID).content).toEqual(PROGRESSIVE_JPEG);
+  });
+
+  test('is restored before it is copied to an album', async () => {
+    await addToAlbum(adapters);
+
+    expect(store.listPublishedFiles('Pictures/Tax/')).toMatchObject([{ content: JPEG }]);
+  });
+
+  test('is not copied to an album if consent is declined', async () => {
+    store.isConsentGiven = false;
+
+    await addToAlbum(adapters);
+
+    expect(store.listPublishedFiles('Pictures/Tax/')).toEqual([]);
   });
 
   test('keeps its backup while its volume is unmounted', async () => {

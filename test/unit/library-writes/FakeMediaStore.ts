@@ -55,6 +55,8 @@ export class FakeMediaStore implements KeywordFileSystem, AlbumFileSystem {
   }
 
   async requestWriteConsent(assetIds) {
+    const missingId = assetIds.find((assetId) => !this.files.has(assetId));
+    if (missingId) throw new Error(`IllegalArgumentException: Invalid Uri: ${missingId}`);
     this.consentRequests.push(assetIds);
     if (this.isConsentGiven) assetIds.forEach((assetId) => this.writableAssetIds.add(assetId));
     return this.isConsentGiven;
