@@ -2,33 +2,22 @@ import { getYear } from 'date-fns';
 
 import type { MatchList, SearchRequest } from '@/types/search';
 
-import { createHitList, RESULT_LIMIT } from './hitList';
+import { createHitList, listAccessibleHits, RESULT_LIMIT } from './hitList';
 import { compileMatchExpression } from './query/matchExpression';
 import { parseQuery, type Term } from './query/parseQuery';
 import type { SearchContext } from './searchContext';
-import { readHits, type KeyedHit } from './searchIndexReader';
+import type { KeyedHit } from './searchIndexReader';
 import { ALL_TIME, createPeriod, getYearPeriod, type SearchPeriod } from './searchPeriod';
 import { foldText } from './text/foldText';
 
-/** The first `count` accessible photos that match `terms`, in key order. */
-async function listAccessibleHits(
-  { database, filterAccessible }: SearchContext,
+function listMatches(
+  context: SearchContext,
   terms: Term[],
   period: SearchPeriod,
   count: number,
 ): Promise<KeyedHit[]> {
   const expression = terms.length > 0 ? compileMatchExpression(terms) : null;
-  const hits: KeyedHit[] = [];
-  let { minKey } = period;
-  let pageSize = count;
-  while (hits.length < count) {
-    const page = await readHits(database, expression, { ...period, minKey }, pageSize);
-    hits.push(...(await filterAccessible(page)));
-    if (page.length < pageSize) break;
-    minKey = page[page.length - 1].photoKey + 1;
-    pageSize = RESULT_LIMIT;
-  }
-  return hits.slice(0, count);
+  return listAccessibleHits(context, expression, period, count);
 }
 
 async function hasMatch(
@@ -36,7 +25,7 @@ async function hasMatch(
   terms: Term[],
   period: SearchPeriod,
 ): Promise<boolean> {
-  return (await listAccessibleHits(context, terms, period, 1)).length > 0;
+  return (await listMatches(context, terms, period, 1)).length > 0;
 }
 
 export async function findMatches(
@@ -45,7 +34,7 @@ export async function findMatches(
 ): Promise<MatchList> {
   const { terms, hint } = parseQuery(query);
   if (hint !== null) return { hits: [], isCapped: false, hint };
-  const hits = await listAccessibleHits(context, terms, getYearPeriod(year), RESULT_LIMIT + 1);
+  const hits = await listMatches(context, terms, getYearPeriod(year), RESULT_LIMIT + 1);
   return { ...createHitList(hits, RESULT_LIMIT), hint };
 }
 
@@ -66,7 +55,7 @@ export async function listYears(context: SearchContext, query: string): Promise<
   if (hint !== null) return [];
 
   const years: number[] = [];
-  let [hit] = await listAccessibleHits(context, terms, ALL_TIME, 1);
+  let [hit] = await listMatches(context, terms, ALL_TIME, 1);
   while (hit) {
     const year = getYear(hit.createdAt);
     // A match of the next year can have a spilled key that comes after the key of `hit`.
@@ -76,7 +65,7 @@ export async function listYears(context: SearchContext, query: string): Promise<
     years.push(year);
 
     const earlierYears = createPeriod(ALL_TIME.start, getYearPeriod(year).start - 1);
-    [hit] = await listAccessibleHits(context, terms, earlierYears, 1);
+    [hit] = await listMatches(context, terms, earlierYears, 1);
   }
   return years;
 }

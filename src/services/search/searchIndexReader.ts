@@ -4,6 +4,7 @@ import type { SearchHit } from '@/types/search';
 import type { SearchPeriod } from './searchPeriod';
 
 export type KeyedHit = SearchHit & { photoKey: number };
+export type Candidate = KeyedHit & { text: string };
 export type AssetText = { assetId: string; text: string };
 
 type HitTuple = [photoKey: number, assetId: string, createdAt: number, modifiedAt: number];
@@ -26,10 +27,9 @@ async function queryTuples<Tuple>(
 }
 
 /** Takes ?1 to ?4 from `listPeriodParameters`. FTS5 ignores a rowid bound that is a REAL. */
-function selectVisiblePhotos(table: string): string {
-  return `${table} CROSS JOIN scanned_photo ON photo_key = ${table}.rowid
-    WHERE ${table}.rowid BETWEEN CAST(?1 AS INTEGER) AND CAST(?2 AS INTEGER)
-      AND created_at BETWEEN ?3 AND ?4 AND is_hidden = 0`;
+function requireVisibleInPeriod(keyColumn: string): string {
+  return `${keyColumn} BETWEEN CAST(?1 AS INTEGER) AND CAST(?2 AS INTEGER)
+    AND created_at BETWEEN ?3 AND ?4 AND is_hidden = 0`;
 }
 
 function listPeriodParameters({ minKey, maxKey, start, end }: SearchPeriod): SqlValue[] {
@@ -49,10 +49,10 @@ export async function readHits(
 ): Promise<KeyedHit[]> {
   const source =
     expression === null
-      ? `scanned_photo WHERE photo_key BETWEEN ?1 AND ?2 AND created_at BETWEEN ?3 AND ?4
-           AND is_hidden = 0 AND has_text = 1 ORDER BY photo_key`
-      : `${selectVisiblePhotos('search_index')}
-           AND search_index MATCH ?5 ORDER BY search_index.rowid`;
+      ? `scanned_photo WHERE has_text = 1 AND ${requireVisibleInPeriod('photo_key')}
+         ORDER BY photo_key`
+      : `search_index(?5) CROSS JOIN scanned_photo ON photo_key = search_index.rowid
+         WHERE ${requireVisibleInPeriod('search_index.rowid')} ORDER BY search_index.rowid`;
   const tuples = await queryTuples<HitTuple>(
     executor,
     HIT_COLUMNS,
@@ -60,6 +60,54 @@ export async function readHits(
     listPeriodParameters(period).concat(expression ?? []),
   );
   return tuples.map(toKeyedHit);
+}
+
+async function queryKeys(
+  executor: SqlExecutor,
+  source: string,
+  parameters: SqlValue[],
+): Promise<number[]> {
+  const [{ keys }] = await executor.queryRows<{ keys: string }>(
+    `SELECT json_group_array(photo_key) AS keys FROM (${source})`,
+    parameters,
+  );
+  return JSON.parse(keys);
+}
+
+/** The keys of all photos that match the `search_index` expression, hidden or not. */
+export function readMatchKeys(executor: SqlExecutor, expression: string): Promise<number[]> {
+  return queryKeys(executor, 'SELECT rowid AS photo_key FROM search_index(?)', [expression]);
+}
+
+/** The keys of the photos that match the `candidate_index` expression, in ascending order. */
+export function readCandidateKeys(
+  executor: SqlExecutor,
+  expression: string,
+  period: SearchPeriod,
+  limit = Number.MAX_SAFE_INTEGER,
+): Promise<number[]> {
+  return queryKeys(
+    executor,
+    `SELECT photo_key FROM scanned_photo WHERE photo_key IN (
+       SELECT photo_key FROM candidate_index(?5)
+       CROSS JOIN candidate_photo ON id = candidate_index.rowid
+     ) AND ${requireVisibleInPeriod('photo_key')} ORDER BY photo_key LIMIT ${limit}`,
+    [...listPeriodParameters(period), expression],
+  );
+}
+
+export async function readCandidates(
+  executor: SqlExecutor,
+  photoKeys: number[],
+): Promise<Candidate[]> {
+  const tuples = await queryTuples<[text: string, ...HitTuple]>(
+    executor,
+    `text, ${HIT_COLUMNS}`,
+    `photo_text CROSS JOIN scanned_photo USING (photo_key)
+     WHERE photo_key IN (SELECT value FROM json_each(?)) AND is_hidden = 0`,
+    [JSON.stringify(photoKeys)],
+  );
+  return tuples.map(([text, ...hit]) => ({ ...toKeyedHit(hit), text }));
 }
 
 export function readAssetTexts(executor: SqlExecutor, assetIds: string[]): Promise<AssetText[]> {

@@ -10,19 +10,18 @@ import { listGapOperators, splitWords } from './text/words';
 /** Increment when the tokens of a text change. An index of another version is rebuilt. */
 export const SEARCH_INDEX_VERSION = 1;
 
-const INDEX_TABLES = ['search_index', 'candidate_index'] as const;
 const REBUILD_PAGE_SIZE = 50;
-
-type IndexTable = (typeof INDEX_TABLES)[number];
 
 export type SearchIndexEntry = { photoKey: number; text: string };
 
-function tokenizeText(text: string): Record<IndexTable, string[]> {
+/** The space-separated tokens of `search_index` and of `candidate_index`. */
+export function tokenizeText(text: string): { searchTokens: string; candidateTokens: string } {
   const foldedText = foldText(text);
   const words = splitWords(foldedText);
+  const operatorTokens = listOperatorTokens(words, listGapOperators(foldedText)).flat();
   return {
-    search_index: words.concat(listOperatorTokens(words, listGapOperators(foldedText)).flat()),
-    candidate_index: listCandidateTokens(words),
+    searchTokens: words.concat(operatorTokens).join(' '),
+    candidateTokens: listCandidateTokens(words).join(' '),
   };
 }
 
@@ -35,14 +34,20 @@ export async function addToSearchIndex(
   // FTS5 starts a new segment whenever a rowid is lower than the previous one.
   const rows = sortBy(entries, ['photoKey']).map(({ photoKey, text }) => ({
     photoKey,
-    tokens: tokenizeText(text),
+    ...tokenizeText(text),
   }));
-  for (const table of INDEX_TABLES) {
-    await executor.execute(
-      `INSERT INTO ${table} (rowid, tokens) SELECT value ->> 0, value ->> 1 FROM json_each(?)`,
-      [JSON.stringify(rows.map(({ photoKey, tokens }) => [photoKey, tokens[table].join(' ')]))],
-    );
-  }
+  await executor.execute(
+    'INSERT INTO search_index (rowid, tokens) SELECT value ->> 0, value ->> 1 FROM json_each(?)',
+    [JSON.stringify(rows.map((row) => [row.photoKey, row.searchTokens]))],
+  );
+  await executor.execute('INSERT INTO candidate_photo (photo_key) SELECT value FROM json_each(?)', [
+    JSON.stringify(rows.map((row) => row.photoKey)),
+  ]);
+  await executor.execute(
+    `INSERT INTO candidate_index (rowid, tokens) SELECT candidate_photo.id, value ->> 1
+     FROM json_each(?) CROSS JOIN candidate_photo ON photo_key = value ->> 0`,
+    [JSON.stringify(rows.map((row) => [row.photoKey, row.candidateTokens]))],
+  );
 }
 
 /** Ignores keys that are not in the index. */
@@ -51,17 +56,23 @@ export async function removeFromSearchIndex(
   photoKeys: number[],
 ): Promise<void> {
   if (photoKeys.length === 0) return;
-  for (const table of INDEX_TABLES) {
-    await executor.execute(`DELETE FROM ${table} WHERE rowid IN (SELECT value FROM json_each(?))`, [
-      JSON.stringify(photoKeys),
-    ]);
-  }
+  const parameters = [JSON.stringify(photoKeys)];
+  const keyList = '(SELECT value FROM json_each(?))';
+  await executor.execute(`DELETE FROM search_index WHERE rowid IN ${keyList}`, parameters);
+  await executor.execute(
+    `DELETE FROM candidate_index
+     WHERE rowid IN (SELECT id FROM candidate_photo WHERE photo_key IN ${keyList})`,
+    parameters,
+  );
+  await executor.execute(`DELETE FROM candidate_photo WHERE photo_key IN ${keyList}`, parameters);
 }
 
 export async function clearSearchIndex(executor: SqlExecutor): Promise<void> {
-  for (const table of INDEX_TABLES) {
-    await executor.execute(`INSERT INTO ${table} (${table}) VALUES ('delete-all')`);
-  }
+  await executor.executeScript(`
+    INSERT INTO search_index (search_index) VALUES ('delete-all');
+    INSERT INTO candidate_index (candidate_index) VALUES ('delete-all');
+    DELETE FROM candidate_photo;
+  `);
 }
 
 /** Indexes every row of `photo_text` anew. */

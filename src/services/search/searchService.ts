@@ -1,21 +1,19 @@
 import type { SearchService } from '@/types/search';
 
+import { findCloseMatches } from './closeMatches';
+import { createHighlighter } from './highlights';
 import { findMatches, findOfferedQuery, listYears } from './matches';
 import type { SearchContext } from './searchContext';
-import { readAssetTexts } from './searchIndexReader';
+import { getSnippets } from './snippets';
 
 export function createSearchService(context: SearchContext): SearchService {
   return {
     findMatches: (request) => findMatches(context, request),
-    findCloseMatches: async () => ({ hits: [], isCapped: false }),
+    findCloseMatches: (request, matches, signal) =>
+      findCloseMatches(context, request, matches, signal),
     findOfferedQuery: (query) => findOfferedQuery(context, query),
     listYears: (query) => listYears(context, query),
-    getSnippets: async (_query, assetIds) => {
-      const rows = await context.filterAccessible(await readAssetTexts(context.database, assetIds));
-      return new Map(
-        rows.map((row) => [row.assetId, { text: row.text.slice(0, 60), highlights: [] }]),
-      );
-    },
-    findHighlights: () => [],
+    getSnippets: (query, assetIds) => getSnippets(context, query, assetIds),
+    findHighlights: (query, text) => createHighlighter(query)(text),
   };
 }

@@ -12,10 +12,26 @@ export function compilePhrase({ words, gapOperators, isPrefix }: Phrase): string
   return `(${[wordCondition, ...operatorConditions].join(' AND ')})`;
 }
 
-/** The `search_index` expression for non-empty `terms`, parenthesized to run left to right. */
-export function compileMatchExpression([firstTerm, ...otherTerms]: Term[]): string {
+/** Parenthesizes, so that non-empty `terms` are evaluated from left to right. */
+function combineTerms(
+  [firstTerm, ...otherTerms]: Term[],
+  compileTerm: (term: Term) => string,
+): string {
   return otherTerms.reduce(
-    (expression, term) => `(${expression} ${term.operator} ${compilePhrase(term)})`,
-    compilePhrase(firstTerm),
+    (expression, term) => `(${expression} ${term.operator} ${compileTerm(term)})`,
+    compileTerm(firstTerm),
+  );
+}
+
+export function compileMatchExpression(terms: Term[]): string {
+  return combineTerms(terms, compilePhrase);
+}
+
+/** Like `compileMatchExpression`, but the parts of an included term may be anywhere. */
+export function compileApartExpression(terms: Term[]): string {
+  return combineTerms(terms, (term) =>
+    term.operator === 'NOT'
+      ? compilePhrase(term)
+      : `(${term.parts.map(compilePhrase).join(' AND ')})`,
   );
 }

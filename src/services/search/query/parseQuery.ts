@@ -3,6 +3,8 @@ import { listGapOperators, splitWords } from '../text/words';
 
 export const MAX_QUERY_LENGTH = 500;
 export const MAX_TERM_COUNT = 32;
+// A Hangul syllable folds to three characters, but an Arabic ligature to as many as eighteen.
+const MAX_FOLDED_LENGTH = 3 * MAX_QUERY_LENGTH;
 
 export type Operator = 'AND' | 'NOT' | 'OR';
 
@@ -20,7 +22,7 @@ export type Phrase = {
 export type Term = Phrase & {
   /** Combines the term with the result of all terms before it. */
   operator: Operator;
-  /** The pieces that the user separated with spaces or quotes. */
+  /** The pieces that the user separated with spaces, commas or quotes. */
   parts: Phrase[];
 };
 
@@ -33,8 +35,9 @@ const OPERATORS: ReadonlyMap<string, Operator> = new Map([
   ['|', 'OR'],
 ]);
 
-// A quoted string, an operator or unquoted text. An unpaired quote matches none and is skipped.
-const LEXEME = /"[^"]*"|[+|-]|[^\s"+|-]+/g;
+// A quoted string, an operator, or unquoted text up to a space or a comma outside a number.
+// An unpaired quote matches none of them, so it is skipped.
+const LEXEME = /"[^"]*"|[+|-]|(?:[^\s"+|,\u060c\u3001-]|(?<=\d),(?=\d))+/g;
 // 1.20, 1,234.56 or 1.234,56, but not the unfinished date 28.03.20.
 const TRAILING_PRICE = /(?:^|[^\d.,]|(?:^|\D)[.,])(?:\d[\d,]*\.|\d[\d.]*,)\d\d[^\p{L}\p{N}]*$/u;
 // A Hangul syllable with a vowel is complete. A lone consonant is a syllable being typed.
@@ -84,10 +87,10 @@ function refuseQuery(hint: string): ParsedQuery {
 }
 
 export function parseQuery(query: string): ParsedQuery {
-  if (query.length > MAX_QUERY_LENGTH) {
-    return refuseQuery(`Shorten your search to ${MAX_QUERY_LENGTH} characters or fewer`);
-  }
+  const lengthHint = `Shorten your search to ${MAX_QUERY_LENGTH} characters or fewer`;
+  if (query.length > MAX_QUERY_LENGTH) return refuseQuery(lengthHint);
   const foldedQuery = foldText(query);
+  if (foldedQuery.length > MAX_FOLDED_LENGTH) return refuseQuery(lengthHint);
   if (foldedQuery.trim() === '') return { terms: [], hint: null };
 
   const terms = splitTerms(foldedQuery);

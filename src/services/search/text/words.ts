@@ -10,8 +10,26 @@ const SPACED_WORD = `[^${SEPARATORS}${UNSPACED_SCRIPTS}]+`;
 const HANGUL_SYLLABLE = '[\\u1100-\\u115f][\\u1160-\\u11ff]*';
 const UNSPACED_WORD = `[^${SEPARATORS}]\\p{M}*`;
 const WORD = new RegExp(`${SPACED_WORD}|${HANGUL_SYLLABLE}|${UNSPACED_WORD}`, 'gu');
+const FIRST_WORD = new RegExp(WORD.source, 'u');
 
 const NON_OPERATOR = /[^+|-]/g;
+
+export type Word = { text: string; start: number };
+
+export function locateWords(foldedText: string): Word[] {
+  let offset = 0;
+  return splitWords(foldedText).map((text) => {
+    const start = foldedText.indexOf(text, offset);
+    offset = start + text.length;
+    return { text, start };
+  });
+}
+
+/** The first word at or after `offset`, which must not be inside a word. */
+export function findNextWord(foldedText: string, offset: number): Word | null {
+  const match = FIRST_WORD.exec(foldedText.slice(offset));
+  return match && { text: match[0], start: offset + match.index };
+}
 
 export function splitWords(foldedText: string): string[] {
   return foldedText.match(WORD) ?? [];
