@@ -42,11 +42,11 @@ export class FakeLibraryWriter implements LibraryWriter {
     }));
   }
 
-  private updatePhotos(
+  private async updatePhotos(
     assetIds: string[],
     onProgress: ProgressListener,
     getChanges: (photo: FakePhoto) => Partial<FakePhoto>,
-  ): AssetWriteResult[] {
+  ): Promise<AssetWriteResult[]> {
     const results = assetIds.map((assetId, index) => {
       onProgress(index + 1);
       const photo = this.library.findAccessiblePhoto(assetId);
@@ -56,7 +56,8 @@ export class FakeLibraryWriter implements LibraryWriter {
       this.library.updatePhoto(assetId, getChanges(photo));
       return { assetId, failReason: null };
     });
-    this.library.emitChange();
+    const successes = results.filter(({ failReason }) => failReason === null);
+    await this.library.commitUpdates(successes.map(({ assetId }) => assetId));
     return results;
   }
 }

@@ -60,6 +60,11 @@ export class FakePhotoLibrary implements PhotoLibrary {
     this.listeners.forEach((listener) => listener());
   }
 
+  /** Ends a batch of `updatePhoto` calls. A persistent library saves the photos here. */
+  async commitUpdates(_assetIds: string[]): Promise<void> {
+    this.emitChange();
+  }
+
   getAllPhotos(): FakePhoto[] {
     return [...this.photosById.values()];
   }

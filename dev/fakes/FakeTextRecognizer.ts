@@ -11,12 +11,13 @@ import type { FakePhotoLibrary } from './FakePhotoLibrary';
 
 const MAX_LINE_PITCH = 0.08;
 
-/** Gives each plain string a box, in one column from top to bottom. */
+/** Gives each plain string a box, from top to bottom in one centred column. */
 export function layOutLines(lines: (string | RecognizedLine)[]): RecognizedLine[] {
   const pitch = Math.min(MAX_LINE_PITCH, 0.8 / lines.length);
+  const top = (1 - pitch * lines.length) / 2;
   return lines.map((line, index) =>
     typeof line === 'string'
-      ? { text: line, x: 0.1, y: 0.1 + index * pitch, w: 0.8, h: pitch * 0.7, confidence: 0.95 }
+      ? { text: line, x: 0.1, y: top + index * pitch, w: 0.8, h: pitch * 0.7, confidence: 0.95 }
       : line,
   );
 }

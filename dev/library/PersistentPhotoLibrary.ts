@@ -2,13 +2,12 @@ import { orderBy } from 'es-toolkit';
 
 import type { LibraryAccess } from '@/types/photoLibrary';
 
-import type { FakePhoto } from '../fakes/fakePhoto';
 import type { DeviceSettingsStore } from '../platform/deviceSettingsStore';
 import { BrowserPhotoLibrary } from './BrowserPhotoLibrary';
 import {
   deleteStoredPhoto,
   readStoredPhotos,
-  writeStoredPhoto,
+  writeStoredPhotos,
   type PhotoFile,
   type StoredPhoto,
 } from './photoStorage';
@@ -33,7 +32,7 @@ export class PersistentPhotoLibrary extends BrowserPhotoLibrary {
 
   /** Adds a photo, or replaces the one with the same id. */
   async savePhotoFile(photoFile: PhotoFile): Promise<void> {
-    await writeStoredPhoto(photoFile);
+    await writeStoredPhotos([photoFile]);
     this.putStoredPhoto(photoFile);
   }
 
@@ -57,12 +56,11 @@ export class PersistentPhotoLibrary extends BrowserPhotoLibrary {
     return this.listPhotoFiles().find(({ photo }) => photo.uri === uri)?.file;
   }
 
-  override updatePhoto(assetId: string, changes: Partial<FakePhoto>): void {
-    super.updatePhoto(assetId, changes);
-    void writeStoredPhoto({
-      photo: this.getPhoto(assetId),
-      file: this.filesByAssetId.get(assetId),
-    });
+  override async commitUpdates(assetIds: string[]): Promise<void> {
+    await writeStoredPhotos(
+      assetIds.map((id) => ({ photo: this.getPhoto(id), file: this.filesByAssetId.get(id) })),
+    );
+    await super.commitUpdates(assetIds);
   }
 
   override async requestAccess(): Promise<LibraryAccess> {

@@ -14,6 +14,8 @@ const BACKGROUND_GRADIENTS = [
   ['#D3B5C4', '#75566E'],
 ];
 
+const PAPER_MARGIN = 0.06;
+
 // Control characters and lone surrogates are invalid in XML.
 const INVALID_XML_CHARACTERS = /[\p{Cc}\p{Cs}]/gu;
 
@@ -34,8 +36,11 @@ function renderDocument(lines: RecognizedLine[], width: number, height: number):
     const y = Math.round((line.y + line.h / 2) * height);
     return `<text x="${x}" y="${y}" font-size="${fontSize.toFixed(1)}">${escape(text)}</text>`;
   });
-  return `<rect x="7%" y="7%" width="88%" height="88%" rx="12" opacity="0.25"/>
-    <rect x="6%" y="6%" width="88%" height="88%" rx="12" fill="#F8F5EC"/>
+  const top = Math.min(...lines.map(({ y }) => y)) - PAPER_MARGIN;
+  const bottom = Math.max(...lines.map(({ y, h }) => y + h)) + PAPER_MARGIN;
+  const paperBounds = `x="5%" width="90%" y="${top * height}" height="${(bottom - top) * height}"`;
+  return `<rect ${paperBounds} rx="16" opacity="0.25" transform="translate(10 16)"/>
+    <rect ${paperBounds} rx="16" fill="#F8F5EC"/>
     <g font-family="monospace" dominant-baseline="central" fill="#1F2430">${textElements.join('')}</g>`;
 }
 

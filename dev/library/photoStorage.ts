@@ -1,4 +1,4 @@
-import { clear, createStore, del, delMany, set, values } from 'idb-keyval';
+import { clear, createStore, del, delMany, setMany, values } from 'idb-keyval';
 
 import type { FakePhoto } from '../fakes/fakePhoto';
 
@@ -13,8 +13,12 @@ export function readStoredPhotos(): Promise<StoredPhoto[]> {
   return values<StoredPhoto>(objectStore);
 }
 
-export function writeStoredPhoto(storedPhoto: StoredPhoto): Promise<void> {
-  return set(storedPhoto.photo.id, storedPhoto, objectStore);
+/** Writes all of `storedPhotos` in one transaction. */
+export function writeStoredPhotos(storedPhotos: StoredPhoto[]): Promise<void> {
+  return setMany(
+    storedPhotos.map((storedPhoto) => [storedPhoto.photo.id, storedPhoto]),
+    objectStore,
+  );
 }
 
 export function deleteStoredPhoto(assetId: string): Promise<void> {

@@ -14,7 +14,7 @@ export function DevPanel({ device }: Props): ReactElement {
   const contents = useLibraryContents(device.library);
 
   function resetDevice(): void {
-    device.settings.persist.clearStorage();
+    device.settings.setState(device.settings.getInitialState());
     window.location.reload();
   }
 

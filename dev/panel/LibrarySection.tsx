@@ -90,7 +90,9 @@ export function LibrarySection({ device, photoFiles }: Props): ReactElement {
       {selected && (
         <div className="dev-card">
           <p>
-            <strong>{selected.file.name}</strong> · id {selected.photo.id}
+            <strong>{selected.file.name}</strong>
+            <br />
+            wordlight://photo/{selected.photo.id}
           </p>
           <div className="dev-row">
             <label className="dev-text-field">

@@ -6,7 +6,7 @@
   background: var(--canvas);
   color: var(--text);
   font:
-    13px/1.4 Inter_400Regular,
+    13px/1.4 Inter-Medium,
     system-ui,
     sans-serif;
 }
@@ -14,28 +14,40 @@
 .dev-panel :is(h2, h3, p, ul) {
   margin: 0;
 }
+
+.dev-panel :is(h2, h3, strong, .dev-button) {
+  font-family: Inter-Bold, system-ui, sans-serif;
+  font-weight: 700;
+  font-synthesis: none;
+}
+
 .dev-panel h2 {
   font-size: 20px;
   letter-spacing: -0.5px;
 }
+
 .dev-panel h3 {
   color: var(--secondary-text);
   font-size: 11px;
   letter-spacing: 1.2px;
   text-transform: uppercase;
 }
+
 .dev-panel p {
   color: var(--secondary-text);
   font-size: 12px;
   overflow-wrap: anywhere;
 }
+
 .dev-panel strong {
   color: var(--text);
 }
+
 .dev-panel ul {
   padding: 0;
   list-style: none;
 }
+
 .dev-panel section,
 .dev-card {
   display: flex;
@@ -48,12 +60,14 @@
   border-radius: 16px;
   background: var(--surface);
 }
+
 .dev-log {
   gap: 2px;
   height: 36px;
   overflow-y: auto;
   scrollbar-width: thin;
 }
+
 .dev-row {
   display: flex;
   align-items: center;
@@ -71,6 +85,7 @@
   opacity: 0;
   cursor: pointer;
 }
+
 .dev-panel :has(> input:focus-visible) {
   outline: 2px solid var(--accent);
   outline-offset: 1px;
@@ -85,16 +100,18 @@
   background: var(--control);
   color: inherit;
   font: inherit;
-  font-weight: 600;
   cursor: pointer;
 }
+
 .dev-button:active {
   opacity: 0.7;
 }
+
 .dev-primary {
   background: var(--accent);
   color: var(--canvas);
 }
+
 .dev-danger {
   color: var(--danger);
 }
@@ -104,12 +121,14 @@
   grid-template-columns: 96px 1fr;
   align-items: center;
 }
+
 .dev-segments {
   display: flex;
   padding: 2px;
   border-radius: 999px;
   background: var(--surface);
 }
+
 .dev-segments label {
   position: relative;
   flex: 1;
@@ -118,6 +137,7 @@
   font-size: 12px;
   text-align: center;
 }
+
 .dev-segments label:has(:checked) {
   background: var(--text);
   color: var(--canvas);
@@ -133,6 +153,7 @@
   background: var(--control);
   color: var(--secondary-text);
 }
+
 .dev-text-field input {
   flex: 1;
   width: 0;
@@ -153,11 +174,13 @@
   overflow-y: auto;
   scrollbar-width: thin;
 }
+
 .dev-photo-grid li {
   position: relative;
   border-radius: 10px;
   background: var(--surface);
 }
+
 .dev-photo-grid img {
   display: block;
   width: 100%;
@@ -165,10 +188,12 @@
   border-radius: inherit;
   object-fit: cover;
 }
+
 .dev-photo-grid img:has(+ :checked) {
   outline: 3px solid var(--accent);
   outline-offset: -3px;
 }
+
 .dev-photo-grid [type='checkbox'] {
   position: absolute;
   top: 1px;
@@ -183,6 +208,7 @@
   flex-wrap: wrap;
   gap: 4px;
 }
+
 .dev-chips li {
   padding: 4px 8px;
   border-radius: 12px;

@@ -30,7 +30,7 @@ export async function createInteractivePlatform(
   databaseFile: DatabaseFile,
 ): Promise<{ services: PlatformServices; device: SimulatedDevice }> {
   const settings = createDeviceSettingsStore();
-  // A reset only clears the settings. Its data is deleted here, before the app opens the index.
+  // A reset only restores the default settings. Data is deleted here, while the index is closed.
   if (!settings.getState().isInitialized) {
     await Promise.all([databaseFile.delete(), clearStoredPhotos()]);
     await storeSamplePhotos();

@@ -1,5 +1,5 @@
 import { persist } from 'zustand/middleware';
-import { createStore, type Mutate, type StoreApi } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { LibraryAccess } from '@/types/photoLibrary';
 
@@ -15,10 +15,7 @@ export type DeviceSettings = {
   generatedPhotoCount: number;
 };
 
-export type DeviceSettingsStore = Mutate<
-  StoreApi<DeviceSettings>,
-  [['zustand/persist', DeviceSettings]]
->;
+export type DeviceSettingsStore = StoreApi<DeviceSettings>;
 
 const DEFAULT_SETTINGS: DeviceSettings = {
   isInitialized: false,

@@ -2,7 +2,7 @@ import { mapValues, sum } from 'es-toolkit';
 
 import { renderPaper, renderPhoto, renderRows, WINDOW_SHADOW } from './layers';
 import { renderBarcode, renderCoffeeCup, renderCoin, renderPen, renderPlant } from './objects';
-import { OAK_TABLE, PAINTED_TABLE, renderFabric, SLATE_COUNTER, WALNUT_TABLE } from './surfaces';
+import { PAINTED_TABLE, renderFabric, SLATE_COUNTER, WALNUT_TABLE } from './surfaces';
 
 type Receipt = {
   shopName: string;
@@ -49,10 +49,10 @@ export const RECEIPT_SCENES = {
       footer: 'Returns within 30 days<br>with this receipt',
       roll: 1,
     }),
-    renderPen(60, 640, 86, '#d9a21b'),
+    renderPen(60, 1075, 9, '#d9a21b'),
   ]),
   'grocery-receipt': renderPhoto('portrait', [
-    OAK_TABLE,
+    renderFabric('#8a6f45'),
     renderReceipt({
       shopName: 'FERNHILL MARKET',
       contactLines: ['75 Orchard Avenue'],
