@@ -6,7 +6,7 @@ import { readEntries } from '@/services/storage/indexEntries';
 import { compactDatabase, deleteIndexRows } from '@/services/storage/indexErasure';
 import { deletePhotos, upsertPhotos } from '@/services/storage/photoWrites';
 import { addToBaseline } from '@/services/storage/scanBaseline';
-import { saveCounts } from '@/services/storage/storedCounts';
+import { saveLibraryTotal } from '@/services/storage/storedCounts';
 import type { EpochMs } from '@/types/common';
 import type { Database, SqlExecutor } from '@/types/database';
 import type { LibraryCounts, LibraryState } from '@/types/library';
@@ -57,8 +57,9 @@ export function createIndexWriter(dependencies: Dependencies): IndexWriter {
   // The photos behind `counts.changed`. Incomplete until the first reconciliation.
   let changedAssetIds = new Set<string>();
 
-  function publishState(counts: LibraryCounts, hasTextChanged: boolean): void {
+  function publishState(indexCounts: LibraryCounts, hasTextChanged: boolean): void {
     const state = libraryStore.getState();
+    const counts = { ...indexCounts, changed: changedAssetIds.size };
     const hasSameCounts = isEqual(counts, state.counts);
     if (hasSameCounts && !hasTextChanged) return;
     libraryStore.setState({
@@ -91,20 +92,18 @@ export function createIndexWriter(dependencies: Dependencies): IndexWriter {
     const records = writes.map((write) => write.record);
     const previousEntries = compact(writes.map((write) => write.previous));
     const replacedEntries = compact(writes.map((write) => !write.keepsText && write.previous));
-    const outOfDate = records.filter(isOutOfDate);
-    const formerlyChanged = records.filter((record) => changedAssetIds.has(record.assetId));
-    const counts = adjustCounts(libraryStore.getState().counts, records, previousEntries);
-    counts.changed += outOfDate.length - formerlyChanged.length;
 
     await database.runTransaction(async (transaction) => {
       await deletePhotos(transaction, replacedEntries);
       await upsertPhotos(transaction, records, createUuid);
-      await saveCounts(transaction, counts);
       await options.beforeCommit?.(transaction, accessibleResults);
     });
 
-    for (const record of formerlyChanged) changedAssetIds.delete(record.assetId);
-    for (const record of outOfDate) changedAssetIds.add(record.assetId);
+    for (const record of records) {
+      if (isOutOfDate(record)) changedAssetIds.add(record.assetId);
+      else changedAssetIds.delete(record.assetId);
+    }
+    const counts = adjustCounts(libraryStore.getState().counts, records, previousEntries);
     const hasTextChanged = [...records, ...previousEntries].some((state) => state.hasText);
     publishState(counts, hasTextChanged);
   }
@@ -122,8 +121,7 @@ export function createIndexWriter(dependencies: Dependencies): IndexWriter {
       changedAssetIds = new Set(photos.filter(isChangedSinceLastScan).map(({ asset }) => asset.id));
       const states = compact(photos.map((photo) => photo.state));
       counts = adjustCounts(createUnscannedCounts(photos.length), states);
-      counts.changed = changedAssetIds.size;
-      if (!isEqual(counts, previousCounts)) await saveCounts(database, counts);
+      if (counts.total !== previousCounts.total) await saveLibraryTotal(database, counts.total);
       return snapshot;
     } finally {
       // Pages that were committed before a failure have changed the results too.
@@ -137,9 +135,7 @@ export function createIndexWriter(dependencies: Dependencies): IndexWriter {
       .map((photo) => photo.asset.id);
     await addToBaseline(database, assetIds);
     for (const assetId of assetIds) changedAssetIds.delete(assetId);
-    const counts = { ...libraryStore.getState().counts, changed: changedAssetIds.size };
-    publishState(counts, false);
-    await saveCounts(database, counts);
+    publishState(libraryStore.getState().counts, false);
   }
 
   async function eraseIndex(): Promise<void> {

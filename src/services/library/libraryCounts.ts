@@ -1,4 +1,4 @@
-import type { PhotoState } from '@/services/storage/indexEntries';
+import type { PhotoGroup } from '@/services/storage/storedCounts';
 import type { LibraryCounts } from '@/types/library';
 
 /** The counts of a library of `total` photos and an empty index. */
@@ -9,20 +9,21 @@ export function createUnscannedCounts(total: number): LibraryCounts {
 /** The counts after the index gained the `added` rows and lost the `removed` ones. */
 export function adjustCounts(
   counts: LibraryCounts,
-  added: PhotoState[],
-  removed: PhotoState[] = [],
+  added: PhotoGroup[],
+  removed: PhotoGroup[] = [],
 ): LibraryCounts {
   const adjusted = { ...counts };
 
-  function countState(state: PhotoState, increment: 1 | -1): void {
-    if (state.isHidden) return;
-    adjusted[state.status === 'failed' ? 'failed' : 'scanned'] += increment;
-    if (state.hasText) adjusted.withText += increment;
-    if (state.failCode === 'cloud-only') adjusted.cloudOnly += increment;
+  function countGroup(group: PhotoGroup, sign: 1 | -1): void {
+    if (group.isHidden) return;
+    const increment = sign * (group.photoCount ?? 1);
+    adjusted[group.status === 'failed' ? 'failed' : 'scanned'] += increment;
+    if (group.hasText) adjusted.withText += increment;
+    if (group.failCode === 'cloud-only') adjusted.cloudOnly += increment;
   }
 
-  for (const state of added) countState(state, 1);
-  for (const state of removed) countState(state, -1);
+  for (const group of added) countGroup(group, 1);
+  for (const group of removed) countGroup(group, -1);
 
   // A photo can be indexed before a listing has counted it.
   const indexedCount = adjusted.scanned + adjusted.failed;

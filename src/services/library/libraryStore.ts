@@ -1,22 +1,26 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { readStoredCounts } from '@/services/storage/storedCounts';
+import { readLibraryTotal, readPhotoGroups } from '@/services/storage/storedCounts';
 import type { Database } from '@/types/database';
 import type { LibraryState } from '@/types/library';
 import type { PhotoLibrary } from '@/types/photoLibrary';
 
-import { createUnscannedCounts } from './libraryCounts';
+import { adjustCounts, createUnscannedCounts } from './libraryCounts';
 
-/** Starts with the current access and the counts that the previous launch saved. */
+/** Starts with the current access, the index's counts and the last known library total. */
 export async function loadLibraryStore(
   database: Database,
   library: PhotoLibrary,
 ): Promise<StoreApi<LibraryState>> {
-  const [access, counts] = await Promise.all([library.getAccess(), readStoredCounts(database)]);
+  const [access, total, groups] = await Promise.all([
+    library.getAccess(),
+    readLibraryTotal(database),
+    readPhotoGroups(database),
+  ]);
   return createStore<LibraryState>(() => ({
     access,
     reconciliation: 'pending',
-    counts: counts ?? createUnscannedCounts(0),
+    counts: adjustCounts(createUnscannedCounts(total), groups),
     indexRevision: 0,
   }));
 }

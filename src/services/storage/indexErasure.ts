@@ -16,7 +16,7 @@ const DELETE_INDEX_ROWS = `
   DELETE FROM scan_baseline;
   DELETE FROM extension_inbox;
   DELETE FROM result_action;
-  UPDATE library_state SET has_baseline = 0, counts_json = NULL;
+  UPDATE library_state SET has_baseline = 0;
 `;
 
 export function deleteIndexRows(database: Database): Promise<void> {

@@ -1,14 +1,31 @@
 import type { SqlExecutor } from '@/types/database';
-import type { LibraryCounts } from '@/types/library';
 
-/** The counts to show at launch, before the library has been listed. */
-export async function readStoredCounts(executor: SqlExecutor): Promise<LibraryCounts | null> {
-  const [row] = await executor.queryRows<{ countsJson: string }>(
-    'SELECT counts_json AS countsJson FROM library_state WHERE json_valid(counts_json)',
+import type { PhotoState } from './indexEntries';
+
+/** Photos that are counted alike. `photoCount` defaults to 1. */
+export type PhotoGroup = Pick<PhotoState, 'status' | 'failCode' | 'hasText' | 'isHidden'> & {
+  photoCount?: number;
+};
+
+type GroupRow = Omit<PhotoGroup, 'hasText' | 'isHidden'> & { hasText: number; isHidden: number };
+
+export async function readPhotoGroups(executor: SqlExecutor): Promise<PhotoGroup[]> {
+  const rows = await executor.queryRows<GroupRow>(
+    `SELECT status, fail_code AS failCode, has_text AS hasText, is_hidden AS isHidden,
+       count(*) AS photoCount
+     FROM scanned_photo GROUP BY status, fail_code, has_text, is_hidden`,
   );
-  return row ? JSON.parse(row.countsJson) : null;
+  return rows.map((row) => ({ ...row, hasText: row.hasText === 1, isHidden: row.isHidden === 1 }));
 }
 
-export function saveCounts(executor: SqlExecutor, counts: LibraryCounts): Promise<void> {
-  return executor.execute('UPDATE library_state SET counts_json = ?', [JSON.stringify(counts)]);
+/** The number of accessible photos at the last reconciliation. */
+export async function readLibraryTotal(executor: SqlExecutor): Promise<number> {
+  const [{ total }] = await executor.queryRows<{ total: number }>(
+    'SELECT photo_count AS total FROM library_state',
+  );
+  return total;
+}
+
+export function saveLibraryTotal(executor: SqlExecutor, total: number): Promise<void> {
+  return executor.execute('UPDATE library_state SET photo_count = ?', [total]);
 }

@@ -18,6 +18,9 @@ export const PHOTO_TABLES = `
     fail_reason TEXT
   );
 
+  -- Covers the counts that are read at launch.
+  CREATE INDEX scanned_photo_by_status ON scanned_photo (status, fail_code, has_text, is_hidden);
+
   -- Separate from scanned_photo, so that counts and reconciliation read no recognised text.
   -- Only photos with text have a row.
   CREATE TABLE photo_text (
@@ -78,8 +81,8 @@ export const PHOTO_TABLES = `
   CREATE TABLE scan_baseline (id INTEGER PRIMARY KEY, asset_id TEXT NOT NULL);
 
   -- Always one row.
-  CREATE TABLE library_state (has_baseline INTEGER NOT NULL, counts_json TEXT);
-  INSERT INTO library_state VALUES (0, NULL);
+  CREATE TABLE library_state (has_baseline INTEGER NOT NULL, photo_count INTEGER NOT NULL);
+  INSERT INTO library_state VALUES (0, 0);
 
   -- One row per field of Settings, with the value as JSON.
   CREATE TABLE setting (name TEXT PRIMARY KEY, value TEXT NOT NULL) WITHOUT ROWID;
