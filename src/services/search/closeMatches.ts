@@ -8,8 +8,9 @@ import { isLoosenable } from './close/closePatterns';
 import { Grade } from './close/phraseMatcher';
 import { createQueryMatcher } from './close/queryMatcher';
 import { createHitList, listAccessibleHits, RESULT_LIMIT } from './hitList';
-import { compileApartExpression, compilePhrase } from './query/matchExpression';
+import { compileRegroupedExpression, compilePhrase } from './query/matchExpression';
 import { parseQuery, type Term } from './query/parseQuery';
+import { regroupPair } from './query/regroupPair';
 import type { SearchContext } from './searchContext';
 import { readMatchKeys } from './searchIndexReader';
 import { getYearPeriod, type SearchPeriod } from './searchPeriod';
@@ -28,7 +29,10 @@ type CloseSearch = {
 };
 
 function hasCloseForms(term: Term): boolean {
-  return term.operator !== 'NOT' && (isLoosenable(term) || term.parts.length > 1);
+  return (
+    term.operator !== 'NOT' &&
+    (isLoosenable(term) || term.parts.length > 1 || regroupPair(term) !== null)
+  );
 }
 
 /** The photos that an exclusion removes and no later OR term can add again. */
@@ -62,10 +66,10 @@ async function listShownHits(
   context: SearchContext,
   { terms, period, limit, signal }: CloseSearch,
 ): Promise<SearchHit[]> {
-  // The word index finds exact words that are apart, with no text to read.
+  // What the word index finds needs no confirmation against the text.
   const wordHits = await listAccessibleHits(
     context,
-    compileApartExpression(terms),
+    compileRegroupedExpression(terms),
     period,
     RESULT_LIMIT + 1,
   );

@@ -30,6 +30,7 @@ describe('highlights', () => {
     ['pay|payment', '[payment]'],
     ['"W-2"', 'W 2 or [W-2]'],
     ['rechnung', 'Strom[rechnung]'],
+    ['w2', 'Form [W-2]'],
     ['wifi', '[Wi-Fi] Password'],
     ['invoice', 'Größe [Inv0ice] 7'],
     ['summary', 'GST [Sunmary] 6%'],

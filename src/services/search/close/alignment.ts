@@ -14,7 +14,7 @@ export const COSTS = {
   similar: 6,
   /** The occurrence starts, or ends, inside a word. */
   midWordEdge: 6,
-  lostDecimalPoint: 10,
+  lostDecimalPoint: 9,
   /** A misread, lost or added letter. */
   different: 10,
 } as const;
@@ -41,12 +41,20 @@ function getIndelCost(character: string): number {
   return isDigit(character) ? Infinity : COSTS.different;
 }
 
-function getSubstitutionCost(expected: string, actual: string, isAtEdge: boolean): number {
-  const resemblance = getResemblance(expected, actual);
-  if (resemblance === 'same' || !isDigit(expected)) return COSTS[resemblance];
-  // An unrelated letter in place of a first or last digit is just the text beside another number.
-  const isAnotherNumber = isDigit(actual) || (isAtEdge && resemblance === 'different');
-  return isAnotherNumber ? Infinity : COSTS[resemblance];
+function getSubstitutionCost(expected: string, actual: string): number {
+  if (expected !== actual && isDigit(expected) && isDigit(actual)) return Infinity;
+  return COSTS[getResemblance(expected, actual)];
+}
+
+function listGapCosts(word: string): number[] {
+  return [...word].map((character, index, characters) => {
+    if (index === 0) return 0;
+    // The word beside a shorter number must not pass for a misread first or last digit.
+    const detachesDigit =
+      (index === 1 && isDigit(characters[0])) ||
+      (index === characters.length - 1 && isDigit(character));
+    return detachesDigit ? Infinity : COSTS.addedGap;
+  });
 }
 
 export function createSpelling(
@@ -59,14 +67,10 @@ export function createSpelling(
   return {
     baseCost,
     deletionCosts: characters.map(getIndelCost),
-    gapCosts: words.flatMap((word) =>
-      [...word].map((_, index) => (index > 0 ? COSTS.addedGap : 0)),
-    ),
+    gapCosts: words.flatMap(listGapCosts),
     noGapCosts: characters.map((_, index) => (index === decimalIndex ? COSTS.lostDecimalPoint : 0)),
     getSubstitutionCosts: memoize((actual: string) =>
-      characters.map((expected, index) =>
-        getSubstitutionCost(expected, actual, index === 0 || index === characters.length - 1),
-      ),
+      characters.map((expected) => getSubstitutionCost(expected, actual)),
     ),
   };
 }

@@ -1,6 +1,7 @@
 import { range, uniq } from 'es-toolkit';
 
 import type { Phrase, Term } from '../query/parseQuery';
+import { regroupPair } from '../query/regroupPair';
 import { listGrams, listWordOutlines, listWordPrefixes } from './candidateTokens';
 import { isLoosenable, listRespellings } from './closePatterns';
 
@@ -38,8 +39,9 @@ function compileWords(words: string[]): string {
 }
 
 function compilePhrase(phrase: Phrase): string {
-  const respellings = isLoosenable(phrase) ? listRespellings(phrase.words) : [];
-  return joinExpressions([phrase.words, ...respellings].map(compileWords), 'OR');
+  const wordLists = [phrase.words, regroupPair(phrase)?.words ?? phrase.words];
+  if (isLoosenable(phrase)) wordLists.push(...listRespellings(phrase.words));
+  return joinExpressions(wordLists.map(compileWords), 'OR');
 }
 
 function compileTerm(term: Term): string {

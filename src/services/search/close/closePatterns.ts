@@ -20,14 +20,19 @@ export function isLoosenable({ words, isQuoted }: Phrase): boolean {
   return !isQuoted && [...words.join('')].length >= MIN_SUBSTRING_LENGTH;
 }
 
-/** The word lists that differ from `words` by one look-alike of another length: rn for m. */
+/** `words` with one, or all, of its look-alikes of another length replaced: rn for m. */
 export function listRespellings(words: string[]): string[][] {
   const text = words.join(' ');
-  return Array.from(text.matchAll(RESPELLED_LETTERS))
+  const respellings = Array.from(text.matchAll(RESPELLED_LETTERS))
     .slice(0, MAX_RESPELLING_COUNT)
-    .map(({ 0: letters, index }) =>
-      (text.slice(0, index) + RESPELLINGS[letters] + text.slice(index + letters.length)).split(' '),
+    .map(
+      ({ 0: letters, index }) =>
+        text.slice(0, index) + RESPELLINGS[letters] + text.slice(index + letters.length),
     );
+  if (respellings.length > 1) {
+    respellings.push(text.replace(RESPELLED_LETTERS, (letters) => RESPELLINGS[letters]));
+  }
+  return respellings.map((respelling) => respelling.split(' '));
 }
 
 function joinWordPatterns(wordPatterns: string[], endsWithPrice: boolean): string {

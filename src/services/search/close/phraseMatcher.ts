@@ -1,9 +1,10 @@
-import { minBy, once } from 'es-toolkit';
+import { clamp, minBy, once } from 'es-toolkit';
 
 import type { TextRange } from '@/types/common';
 
 import { findPhrase } from '../query/findPhrase';
 import type { Phrase } from '../query/parseQuery';
+import { regroupPair } from '../query/regroupPair';
 import { findPatternRanges, mergeRanges, widenRange } from '../text/textRanges';
 import { splitWords } from '../text/words';
 import { alignSpelling, COSTS, createSpelling, type Alignment } from './alignment';
@@ -44,11 +45,11 @@ const TRAILING_SHORT_NUMBER = /(^| )\d+$(?<!( ?\d){6})/;
 
 /** The highest cost of each grade, for a phrase of `length` characters. */
 function getCostLimits(length: number): Record<Grade, number> {
-  const limitCost = (cost: number): number => Math.min(Math.max(cost, length), MAX_COST);
+  const rareLimit = Math.min(2.5 * length - 2, MAX_COST);
   return {
-    [Grade.Always]: limitCost(length),
-    [Grade.IfRare]: limitCost(2 * length),
-    [Grade.Fallback]: limitCost(Math.max(2 * length, 5 * length - 11)),
+    [Grade.Always]: Math.min(length, MAX_COST),
+    [Grade.IfRare]: rareLimit,
+    [Grade.Fallback]: clamp(5 * length - 11, rareLimit, MAX_COST),
   };
 }
 
@@ -99,6 +100,8 @@ export function createExactMatcher(phrase: Phrase): TextMatcher {
 /** Returns a matcher for the best occurrences of `phrase` that have at most `maxGrade`. */
 export function createPhraseMatcher(phrase: Phrase, maxGrade: Grade): TextMatcher {
   const matchExactly = createExactMatcher(phrase);
+  const pair = regroupPair(phrase);
+  if (pair) return (text) => matchExactly(text) ?? createFreeMatch(findPhrase(text, pair));
   if (!isLoosenable(phrase)) return matchExactly;
 
   // NFC makes a Hangul syllable count as one character.

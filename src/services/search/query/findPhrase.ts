@@ -30,8 +30,9 @@ function matchWordsAt(
   for (const [index, expected] of words.entries()) {
     const word = findNextWord(foldedText, end);
     const mayBeUnfinished = isPrefix && index === words.length - 1;
-    if (!word || !(mayBeUnfinished ? word.text.startsWith(expected) : word.text === expected))
+    if (!word || !(mayBeUnfinished ? word.text.startsWith(expected) : word.text === expected)) {
       return null;
+    }
     end = word.start + expected.length;
   }
   return { start, end };
@@ -44,8 +45,9 @@ export function findPhrase(foldedText: string, phrase: Phrase): TextRange[] {
   let start = foldedText.indexOf(firstWord);
   while (start !== -1) {
     const range = matchWordsAt(foldedText, start, phrase);
-    if (range && (!phrase.isQuoted || hasGapOperators(foldedText, range, phrase)))
+    if (range && (!phrase.isQuoted || hasGapOperators(foldedText, range, phrase))) {
       ranges.push(range);
+    }
     start = foldedText.indexOf(firstWord, start + 1);
   }
   return ranges;

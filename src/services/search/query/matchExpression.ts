@@ -1,5 +1,6 @@
 import { listOperatorTokens } from '../text/operatorTokens';
 import type { Phrase, Term } from './parseQuery';
+import { regroupPair } from './regroupPair';
 
 // Tokens never contain a quote, so inside an FTS5 string they cannot be read as syntax.
 
@@ -27,11 +28,16 @@ export function compileMatchExpression(terms: Term[]): string {
   return combineTerms(terms, compilePhrase);
 }
 
-/** Like `compileMatchExpression`, but the parts of an included term may be anywhere. */
-export function compileApartExpression(terms: Term[]): string {
-  return combineTerms(terms, (term) =>
-    term.operator === 'NOT'
-      ? compilePhrase(term)
-      : `(${term.parts.map(compilePhrase).join(' AND ')})`,
-  );
+function compileWithPair(phrase: Phrase, expression: string): string {
+  const pair = regroupPair(phrase);
+  return pair ? `(${expression} OR ${compilePhrase(pair)})` : expression;
+}
+
+/** Selects the matches, and the close matches made of exact words: parts apart, and pairs. */
+export function compileRegroupedExpression(terms: Term[]): string {
+  return combineTerms(terms, (term) => {
+    if (term.operator === 'NOT') return compilePhrase(term);
+    const parts = term.parts.map((part) => compileWithPair(part, compilePhrase(part)));
+    return compileWithPair(term, `(${parts.join(' AND ')})`);
+  });
 }
