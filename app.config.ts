@@ -97,6 +97,8 @@ export default function createAppConfig(): ExpoConfig {
           dark: { image: './assets/splash-icon.png', backgroundColor: '#020617' },
         },
       ],
+      // The interface is in English, and a mirrored layout would misplace the text boxes.
+      ['expo-localization', { supportsRTL: false }],
       '@rnmapbox/maps',
       '@bacons/apple-targets',
       './plugins/withExtensionSharedFiles',

@@ -11,6 +11,9 @@ const DATABASE_PATH = '/index.db';
 // After a reload, the previous page's worker can take 2 seconds to terminate.
 const LOCK_TIMEOUT_MS = 3000;
 
+// sqlite-wasm warns that it cannot install its SharedArrayBuffer VFS, which is not used here.
+Object.assign(globalThis, { sqlite3ApiConfig: { warn: console.debug } });
+
 const loadFilePool = once(async () => {
   const sqlite = await initializeSqlite();
   return sqlite.installOpfsSAHPoolVfs({});

@@ -6,9 +6,13 @@ import { listResultIds } from '@/stores/searchStore';
 import { useStores } from './appContext';
 
 /** Returns a function that opens the sheet for the selection, or else for all matches. */
-export function useOpenResultActions(): (type: ResultActionType) => void {
+export function useOpenResultActions(): (type: ResultActionType) => Promise<void> {
   const stores = useStores();
-  return (type) => {
+  return async (type) => {
+    // A tap within the typing pause must not act on the results of the previous query.
+    const { inputText, request, submitQuery } = stores.search.getState();
+    if (inputText.trim() !== request.query) await submitQuery(inputText);
+
     const searchState = stores.search.getState();
     const { selectedIds, setSelection } = stores.selection.getState();
     const { openSheet } = stores.resultAction.getState();

@@ -20,6 +20,7 @@ import { useNavigationTheme } from '@/styles/libraryThemes';
 import type { RootStackParams } from '@/types/navigation';
 import { isAccessGranted } from '@/services/library/libraryAccess';
 
+import { ScreenActivity } from './ScreenActivity';
 import { useLaunchRequests } from './useLaunchRequests';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
@@ -37,7 +38,10 @@ export function RootNavigator(): ReactElement {
       documentTitle={{ enabled: false }}
       onReady={() => setIsReady(true)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <ScreenActivity>{children}</ScreenActivity>}
+      >
         <Stack.Screen name="Home" component={hasAccess ? HomeScreen : AccessScreen} />
         {/* A shared image carries its own read permission. */}
         <Stack.Screen name="ExtractText" component={ExtractTextScreen} />

@@ -14,7 +14,7 @@ export const usePaperTheme = createThemeHook((colors, themeName): MD3Theme => {
       background: colors.canvas,
       surface: colors.elevated,
       onSurface: colors.text,
-      inverseSurface: colors.darkBar,
+      inverseSurface: colors.text,
       error: colors.danger,
       backdrop: colors.backdrop,
     },

@@ -16,7 +16,7 @@ export const FONT_SOURCES = {
 export const TEXT_STYLES = {
   display: { fontFamily: black, fontSize: 38, lineHeight: 44, letterSpacing: -1.5 },
   pageTitle: { fontFamily: black, fontSize: 32, lineHeight: 40, letterSpacing: -1 },
-  sheetTitle: { fontFamily: black, fontSize: 22, lineHeight: 28, letterSpacing: -0.6 },
+  sheetTitle: { fontFamily: black, fontSize: 22, lineHeight: 28, letterSpacing: -0.3 },
   button: { fontFamily: black, fontSize: 16, lineHeight: 22 },
   rowTitle: { fontFamily: bold, fontSize: 15, lineHeight: 21 },
   body: { fontFamily: medium, fontSize: 16, lineHeight: 24 },

@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 
+import { getButton } from './support/appActions';
 import {
   addPhoto,
-  getButton,
   getPanel,
   openWithoutSamples,
   scanPhotos,

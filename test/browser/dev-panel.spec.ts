@@ -1,6 +1,6 @@
+import { getButton } from './support/appActions';
 import {
   addPhoto,
-  getButton,
   getPanel,
   openWithoutSamples,
   openWithSamples,

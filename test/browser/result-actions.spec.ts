@@ -5,6 +5,7 @@ import {
   getButton,
   getCenter,
   getHeading,
+  getSearchField,
   getSheet,
   getTiles,
   getToast,
@@ -38,6 +39,18 @@ test.describe('with five matches and a close match', () => {
     await getToolbarButton(page, 'Create album').click();
 
     await expect(page.getByRole('textbox', { name: 'Album name' })).toHaveValue('receipt');
+  });
+
+  test('Escape closes the sheet and keeps the selection', async ({ page }) => {
+    await getToolbarButton(page, 'Select').press('Enter');
+    await getTiles(page).first().press('Enter');
+    await getToolbarButton(page, 'Add keyword').press('Enter');
+    await expect(getSheet(page)).toBeVisible();
+
+    await page.keyboard.press('Escape');
+
+    await expect(getSheet(page)).toBeHidden();
+    await expect(getHeading(page, '1 selected')).toBeVisible();
   });
 
   test('an action on all results leaves out close matches', async ({ page }) => {
@@ -137,6 +150,15 @@ for (const [actionName, expectedNote] of [
     await expect(getSheet(page)).toContainText(expectedNote);
   });
 }
+
+test('an action that is opened right after typing uses the typed query', async ({ page }) => {
+  await launchScannedApp(page, { photos: RECEIPTS });
+
+  await getSearchField(page).fill('receipt 3');
+  await getToolbarButton(page, 'Create album').dispatchEvent('click');
+
+  await expect(getHeading(page, '1 photo')).toBeVisible();
+});
 
 test('with an empty field an action asks for a selection', async ({ page }) => {
   await launchScannedApp(page, { photos: RECEIPTS });

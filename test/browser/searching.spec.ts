@@ -88,6 +88,16 @@ test.describe('with more than 500 matches', () => {
     expect(await getTiles(page).count()).toBeLessThan(60);
   });
 
+  test('the scroll position survives a visit to another screen', async ({ page }) => {
+    const grid = page.getByTestId('result-grid');
+    await grid.evaluate((element) => (element.scrollTop = 3000));
+
+    await getButton(page, 'Settings').click();
+    await getButton(page, 'Back').click();
+
+    await expect(grid).toHaveJSProperty('scrollTop', 3000);
+  });
+
   test('a year chip reaches a photo past the cap', async ({ page }) => {
     await page.getByRole('radio', { name: '2025' }).click();
 

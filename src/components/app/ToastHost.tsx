@@ -8,7 +8,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppLayout } from '@/hooks/useAppLayout';
 import { GUTTER, RADII } from '@/styles/metrics';
 
-const MAX_TOAST_WIDTH = 400;
+const MAX_TOAST_WIDTH = 320;
 const TOAST_DURATION_MS = 4000;
 /** Clears the toolbars and footer buttons. */
 const BOTTOM_OFFSET = 84;
@@ -31,7 +31,7 @@ export function ToastHost(): ReactElement {
         style={[styles.toast, { width }]}
         onDismiss={hideToast}
       >
-        <AppText variant="rowTitle" color="onDark" isCentered>
+        <AppText variant="rowTitle" color="canvas" isCentered>
           {message}
         </AppText>
       </Snackbar>
@@ -42,5 +42,5 @@ export function ToastHost(): ReactElement {
 const styles = StyleSheet.create({
   host: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   wrapper: { bottom: BOTTOM_OFFSET, alignItems: 'center' },
-  toast: { borderRadius: RADII.banner },
+  toast: { borderRadius: RADII.thumbnail },
 });

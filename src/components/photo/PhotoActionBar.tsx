@@ -48,12 +48,14 @@ export function PhotoActionBar({ detail }: { detail: PhotoDetail }): ReactElemen
       <PhotoAction
         icon="file-document-outline"
         label="Share as text document"
+        style={styles.wideAction}
         disabled={text === ''}
         onPress={shareTextDocument}
       />
       <PhotoAction
         icon="image-outline"
         label="Open in Photos library"
+        style={styles.wideAction}
         onPress={textActions.canOpenSinglePhoto ? openInPhotos : () => setIsDateDialogOpen(true)}
       />
       {coordinates && (
@@ -83,6 +85,7 @@ export function PhotoActionBar({ detail }: { detail: PhotoDetail }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', paddingHorizontal: 4, paddingTop: 4 },
-  action: { minWidth: 52, paddingHorizontal: 1 },
+  bar: { flexDirection: 'row', paddingHorizontal: 8, paddingTop: 4 },
+  action: { flexBasis: 0 },
+  wideAction: { flexBasis: 0, flexGrow: 1.4 },
 });

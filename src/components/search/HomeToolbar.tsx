@@ -4,7 +4,12 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ToolbarButton } from '@/components/ui/ToolbarButton';
-import { useSearchStore, useSelectionStore, useStores } from '@/hooks/appContext';
+import {
+  useResultActionStore,
+  useSearchStore,
+  useSelectionStore,
+  useStores,
+} from '@/hooks/appContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useOpenResultActions } from '@/hooks/useOpenResultActions';
@@ -23,7 +28,8 @@ export function HomeToolbar(): ReactElement {
   const hasResults = useSearchStore((state) => countResults(state) > 0);
   const isSelecting = useSelectionStore((state) => state.isSelecting);
   const hasSelection = useSelectionStore((state) => state.selectedIds.size > 0);
-  useBackButton(useIsFocused() && isSelecting ? endSelection : null);
+  const isSheetOpen = useResultActionStore((state) => state.target !== null);
+  useBackButton(useIsFocused() && isSelecting && !isSheetOpen ? endSelection : null);
 
   const color = isSelecting ? 'onDark' : 'text';
   const canAct = isSelecting ? hasSelection : hasResults;

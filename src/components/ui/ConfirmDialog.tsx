@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 
 import { useAppLayout } from '@/hooks/useAppLayout';
+import { useBackButton } from '@/hooks/useBackButton';
 import { GUTTER, RADII } from '@/styles/metrics';
 import { createStylesHook } from '@/styles/theme';
 
@@ -35,6 +36,7 @@ export function ConfirmDialog({
   // On iOS, Paper applies a dialog's maxWidth and maxHeight to the wrong one of its two views.
   const width = Math.min(MAX_DIALOG_WIDTH, layout.width - 2 * GUTTER);
   const maxHeight = layout.height * 0.75;
+  useBackButton(onClose);
 
   function handleConfirm(): void {
     onClose();

@@ -90,6 +90,8 @@ export function Sheet({
           handleComponent={SheetHandle}
           enablePanDownToClose={isDismissible}
           enableBlurKeyboardOnGesture
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           keyboardBlurBehavior="restore"
           topInset={insets.top}
           style={{ marginHorizontal }}

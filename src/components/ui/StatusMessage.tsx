@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAppLayout } from '@/hooks/useAppLayout';
+
 import { AnnouncedText } from './AnnouncedText';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
@@ -21,9 +23,10 @@ export function StatusMessage({
   description,
   children,
 }: StatusMessageProps): ReactElement {
+  const { isCompactHeight } = useAppLayout();
   return (
     <View style={styles.message}>
-      <IconBadge icon={icon} background="accentContainer" isLarge />
+      {!isCompactHeight && <IconBadge icon={icon} background="accentContainer" isLarge />}
       <View style={styles.texts}>
         <AnnouncedText role="heading" variant="sheetTitle" isCentered>
           {title}

@@ -1,4 +1,5 @@
 import type { IndexStorageModule } from '@modules/index-storage';
+import { Mutex } from 'async-mutex';
 import type { SQLiteDatabase, openDatabaseAsync } from 'expo-sqlite';
 import type { PlatformOSType } from 'react-native';
 
@@ -40,13 +41,28 @@ export function createDeviceDatabaseFile({
   indexStorage,
   platform,
 }: Dependencies): DatabaseFile {
-  async function open(): Promise<DatabaseConnection> {
+  const connectionMutex = new Mutex();
+
+  async function openConnection(): Promise<DatabaseConnection> {
     const directoryUrl = await indexStorage.prepareDirectory();
     const database = await sqlite.openDatabaseAsync(DATABASE_FILE_NAME, OPEN_OPTIONS, directoryUrl);
     const connection = createConnection(database);
     return platform === 'ios'
       ? guardAgainstSuspension(connection, () => database.isInTransactionSync(), indexStorage)
       : connection;
+  }
+
+  // Android recreates the activity in the same JavaScript runtime, after a font size change for
+  // example. The new app must not start its scan until the previous one has closed the index.
+  async function open(): Promise<DatabaseConnection> {
+    const releaseMutex = await connectionMutex.acquire();
+    try {
+      const connection = await openConnection();
+      return { ...connection, close: () => connection.close().finally(releaseMutex) };
+    } catch (error) {
+      releaseMutex();
+      throw error;
+    }
   }
 
   // expo-sqlite's `deleteDatabaseAsync` would leave recognised text in the write-ahead log.

@@ -2,6 +2,7 @@ import path from 'node:path';
 
 import type { Locator, Page } from '@playwright/test';
 
+import { getButton } from './appActions';
 import { expect } from './fixtures';
 
 /**
@@ -15,10 +16,6 @@ export const TALL_SCREENSHOT_PATH = path.join(__dirname, 'images/tall-screenshot
 
 export function getPanel(page: Page): Locator {
   return page.getByRole('complementary', { name: 'Dev panel' });
-}
-
-export function getButton(page: Page, name: string): Locator {
-  return page.getByRole('button', { name, exact: true });
 }
 
 export async function openWithSamples(page: Page): Promise<void> {

@@ -1,4 +1,5 @@
 import initializeSqlite, { type Sqlite3Static } from '@sqlite.org/sqlite-wasm';
+import { delay } from 'es-toolkit';
 import type { SQLiteDatabase } from 'expo-sqlite';
 import { beforeAll, describe, expect, it, vi } from 'vitest';
 
@@ -70,6 +71,17 @@ async function openDeviceDatabase(platform: 'ios' | 'android' = 'ios') {
 }
 
 describe('the index file', () => {
+  it('is not opened again until the previous connection is closed', async () => {
+    const { file, database, events } = await openDeviceDatabase('android');
+
+    const reopening = file.open().then(() => events.push('reopen'));
+    await delay(0);
+    await database.close();
+    await reopening;
+
+    expect(events).toEqual(['close', 'reopen']);
+  });
+
   it('is opened in the prepared directory, leaving FTS5 to finalize its statements', async () => {
     const { openDatabaseAsync } = await openDeviceDatabase();
 

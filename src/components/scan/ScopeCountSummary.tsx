@@ -1,0 +1,49 @@
+import { useCallback, type ReactElement } from 'react';
+
+import { AnnouncedText } from '@/components/ui/AnnouncedText';
+import { NoticeBanner } from '@/components/ui/NoticeBanner';
+import { StatTile } from '@/components/ui/StatTile';
+import { WrapRow } from '@/components/ui/WrapRow';
+import { useServices } from '@/hooks/appContext';
+import { useAppLayout } from '@/hooks/useAppLayout';
+import { useIndexedValue } from '@/hooks/useIndexedValue';
+import type { ScanScope } from '@/types/scan';
+import { formatNumber } from '@/utils/formatting';
+
+const TOTAL_LABEL = 'in this scope';
+const PENDING_LABEL = 'still need scanning';
+/** Below this app height the tiles would cover the scope options. */
+const TILES_MIN_HEIGHT = 760;
+
+export function ScopeCountSummary({ scope }: { scope: ScanScope }): ReactElement {
+  const { scan } = useServices();
+  const { height } = useAppLayout();
+  const result = useIndexedValue(useCallback(() => scan.countScope(scope), [scan, scope]));
+  const counts = result.status === 'ready' ? result.value : undefined;
+
+  if (result.status === 'failed') {
+    return (
+      <NoticeBanner
+        icon="alert-circle-outline"
+        title="These photos could not be counted"
+        subtitle="Try again"
+        onPress={result.reloadValue}
+      />
+    );
+  }
+  if (height < TILES_MIN_HEIGHT) {
+    return (
+      <AnnouncedText variant="label" color="textSecondary" isCentered>
+        {counts
+          ? `${formatNumber(counts.total)} ${TOTAL_LABEL}, ${formatNumber(counts.pending)} ${PENDING_LABEL}`
+          : 'Counting…'}
+      </AnnouncedText>
+    );
+  }
+  return (
+    <WrapRow aria-live="polite">
+      <StatTile isLarge value={counts?.total} label={TOTAL_LABEL} />
+      <StatTile isLarge value={counts?.pending} label={PENDING_LABEL} color="accent" />
+    </WrapRow>
+  );
+}
