@@ -2,7 +2,7 @@ import { union } from 'es-toolkit';
 
 import type { HitList, SearchHit, SearchRequest } from '@/types/search';
 
-import { compileIntactExpression, listMisreadExpressions } from './close/candidateExpressions';
+import { compileIntactExpression, listMisreadTiers } from './close/candidateExpressions';
 import { CandidateScanner, type CloseHit } from './close/candidateScanner';
 import { isLoosenable } from './close/closePatterns';
 import { Grade } from './close/phraseMatcher';
@@ -91,7 +91,7 @@ async function listShownHits(
   await scanner.scanUntil(compileIntactExpression(terms), () => countCertainHits() > limit);
   if (listLikelyHits().length > RESULT_LIMIT) return listLikelyHits();
 
-  await scanner.scanMostSelective(listMisreadExpressions(terms), MISREAD_CANDIDATE_LIMIT);
+  await scanner.scanMostSelective(listMisreadTiers(terms), MISREAD_CANDIDATE_LIMIT);
   const needsFallback = wordHits.length + countCertainHits() === 0;
   return union(listLikelyHits(), needsFallback ? selectCheapestHits(scanner.hits) : []);
 }

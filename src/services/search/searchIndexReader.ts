@@ -79,7 +79,7 @@ export function readMatchKeys(executor: SqlExecutor, expression: string): Promis
   return queryKeys(executor, 'SELECT rowid AS photo_key FROM search_index(?)', [expression]);
 }
 
-/** The keys of the photos that match the `candidate_index` expression, in ascending order. */
+/** The keys of the photos that match the `candidate_index` expression, in indexing order. */
 export function readCandidateKeys(
   executor: SqlExecutor,
   expression: string,
@@ -88,10 +88,10 @@ export function readCandidateKeys(
 ): Promise<number[]> {
   return queryKeys(
     executor,
-    `SELECT photo_key FROM scanned_photo WHERE photo_key IN (
-       SELECT photo_key FROM candidate_index(?5)
-       CROSS JOIN candidate_photo ON id = candidate_index.rowid
-     ) AND ${requireVisibleInPeriod('photo_key')} ORDER BY photo_key LIMIT ${limit}`,
+    `SELECT photo_key FROM candidate_index(?5)
+     CROSS JOIN candidate_photo ON id = candidate_index.rowid
+     CROSS JOIN scanned_photo USING (photo_key)
+     WHERE ${requireVisibleInPeriod('photo_key')} LIMIT ${limit}`,
     [...listPeriodParameters(period), expression],
   );
 }

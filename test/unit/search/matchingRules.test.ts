@@ -123,6 +123,12 @@ describe('a reading with a wrong letter', () => {
     expect((await runSearch(app, 'hotel')).closeIds).toEqual(['p1']);
   });
 
+  test('is found behind many newer photos that share part of the term', async () => {
+    const app = await scanTexts([...new Array(300).fill('warrior'), 'warrantv']);
+
+    expect((await runSearch(app, 'warranty')).closeIds).toEqual(['p300']);
+  });
+
   test('is not close if it is common in the library', async () => {
     const app = await scanTexts(['hotel', 'motel', 'motel']);
 

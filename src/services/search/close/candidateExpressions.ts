@@ -1,4 +1,4 @@
-import { range, uniq } from 'es-toolkit';
+import { difference, range, uniq } from 'es-toolkit';
 
 import type { Phrase, Term } from '../query/parseQuery';
 import { regroupPair } from '../query/regroupPair';
@@ -10,13 +10,13 @@ import { isLoosenable, listRespellings } from './closePatterns';
 /** A term is cut into `segmentCount` equal segments, of which `misreadSegments` may differ. */
 type MisreadingLayout = { segmentCount: number; misreadSegments: number[] };
 
-// Any quarter of a term, or any two fifths.
-const MISREADING_LAYOUTS: readonly MisreadingLayout[] = [
-  ...range(4).map((segment) => ({ segmentCount: 4, misreadSegments: [segment] })),
-  ...range(5).flatMap((second) =>
-    range(second).map((first) => ({ segmentCount: 5, misreadSegments: [first, second] })),
-  ),
-];
+const ANY_QUARTER: readonly MisreadingLayout[] = range(4).map((segment) => ({
+  segmentCount: 4,
+  misreadSegments: [segment],
+}));
+const ANY_TWO_FIFTHS: readonly MisreadingLayout[] = range(5).flatMap((second) =>
+  range(second).map((first) => ({ segmentCount: 5, misreadSegments: [first, second] })),
+);
 
 function joinExpressions(expressions: string[], operator: 'AND' | 'OR'): string {
   return `(${uniq(expressions).join(` ${operator} `)})`;
@@ -75,16 +75,17 @@ function listLayoutConditions(
   );
 }
 
-function compileMisreadings({ words }: Phrase): string[] {
+function compileMisreadings({ words }: Phrase, layouts: readonly MisreadingLayout[]): string[] {
   const text = words.join('');
-  const expressions = MISREADING_LAYOUTS.map((layout) => listLayoutConditions([...text], layout))
+  const expressions = layouts
+    .map((layout) => listLayoutConditions([...text], layout))
     .filter((conditions) => conditions.length > 0)
     .map((conditions) => joinExpressions(conditions, 'AND'));
   return uniq(expressions).concat(listWordOutlines(text).map(quoteToken));
 }
 
 /** In each expression one term is partly misread, and those that AND joins to it are intact. */
-export function listMisreadExpressions(terms: Term[]): string[] {
+function listMisreadExpressions(terms: Term[], layouts: readonly MisreadingLayout[]): string[] {
   return terms.flatMap((term, index) => {
     if (term.operator === 'NOT' || !isLoosenable(term)) return [];
     const required = terms
@@ -94,8 +95,14 @@ export function listMisreadExpressions(terms: Term[]): string[] {
     if (term.operator === 'AND' && index > 0) {
       required.push(compileIntactExpression(terms.slice(0, index)));
     }
-    return compileMisreadings(term).map((expression) =>
+    return compileMisreadings(term, layouts).map((expression) =>
       joinExpressions([expression, ...required], 'AND'),
     );
   });
+}
+
+/** The expressions for one misread stretch of a term, then those for two. */
+export function listMisreadTiers(terms: Term[]): string[][] {
+  const firstTier = listMisreadExpressions(terms, ANY_QUARTER);
+  return [firstTier, difference(listMisreadExpressions(terms, ANY_TWO_FIFTHS), firstTier)];
 }

@@ -37,16 +37,23 @@ export class CandidateScanner {
 
   /** Scans the candidates of `expression`, newest first, until `isDone` returns true. */
   async scanUntil(expression: string, isDone: () => boolean): Promise<void> {
-    await this.scanKeys(await this.readNewKeys(expression), isDone);
+    const keys = await this.readNewKeys(expression);
+    keys.sort((first, second) => first - second);
+    await this.scanKeys(keys, isDone);
   }
 
-  /** Scans at most `limit` candidates, those of the most selective expression first. */
-  async scanMostSelective(expressions: string[], limit: number): Promise<void> {
-    const keyLists: number[][] = [];
-    for (const expression of expressions) {
-      keyLists.push(await this.readNewKeys(expression, limit + this.visitedKeys.size));
+  /** Scans at most `limit` candidates: tier by tier, most selective expression first. */
+  async scanMostSelective(tiers: string[][], limit: number): Promise<void> {
+    const maxVisitedCount = this.visitedKeys.size + limit;
+    for (const expressions of tiers) {
+      const remainingCount = maxVisitedCount - this.visitedKeys.size;
+      if (remainingCount === 0) return;
+      const keyLists: number[][] = [];
+      for (const expression of expressions) {
+        keyLists.push(await this.readNewKeys(expression, maxVisitedCount));
+      }
+      await this.scanKeys(uniq(sortBy(keyLists, ['length']).flat()).slice(0, remainingCount));
     }
-    await this.scanKeys(uniq(sortBy(keyLists, ['length']).flat()).slice(0, limit));
   }
 
   private async readNewKeys(expression: string, limit?: number): Promise<number[]> {

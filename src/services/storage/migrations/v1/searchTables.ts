@@ -3,7 +3,7 @@ export const SEARCH_TABLES = `
   -- Words in reading order, then operator tokens. The rowid is the photo key. Without a prefix
   -- index of its length, a prefix query reads all its rows before it returns the first.
   CREATE VIRTUAL TABLE search_index USING fts5(
-    tokens, tokenize = "ascii tokenchars '<>+-|'", prefix = '1 2 3 4 5 6',
+    tokens, tokenize = "ascii tokenchars '<>+-|'", prefix = '1 2 3 4 5 6 7',
     content = '', contentless_delete = 1
   );
 
