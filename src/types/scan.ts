@@ -25,6 +25,7 @@ export type ScanState = {
   job: ScanJob | null;
   /** Set while `job.state` is `paused`. */
   pauseReason: ScanPauseReason | null;
+  /** A photo that the job has just read successfully. */
   currentPhoto: PhotoReference | null;
   /** Null until there is enough data for an estimate. */
   remainingMs: number | null;

@@ -1,14 +1,14 @@
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { AnnouncedText } from '@/components/ui/AnnouncedText';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { StatTile } from '@/components/ui/StatTile';
 import { WrapRow } from '@/components/ui/WrapRow';
-import { useServices } from '@/hooks/appContext';
 import { useAppLayout } from '@/hooks/useAppLayout';
-import { useIndexedValue } from '@/hooks/useIndexedValue';
 import type { ScanScope } from '@/types/scan';
 import { formatNumber } from '@/utils/formatting';
+
+import { useScopeCounts } from './useScopeCounts';
 
 const TOTAL_LABEL = 'in this scope';
 const PENDING_LABEL = 'still need scanning';
@@ -16,10 +16,9 @@ const PENDING_LABEL = 'still need scanning';
 const TILES_MIN_HEIGHT = 760;
 
 export function ScopeCountSummary({ scope }: { scope: ScanScope }): ReactElement {
-  const { scan } = useServices();
   const { height } = useAppLayout();
-  const result = useIndexedValue(useCallback(() => scan.countScope(scope), [scan, scope]));
-  const counts = result.status === 'ready' ? result.value : undefined;
+  const result = useScopeCounts(scope);
+  const counts = result.value;
 
   if (result.status === 'failed') {
     return (

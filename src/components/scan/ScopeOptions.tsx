@@ -10,7 +10,7 @@ import { useAsyncValue } from '@/hooks/useAsyncValue';
 import type { ScanScope } from '@/types/scan';
 import { formatCount } from '@/utils/formatting';
 
-const DAY_OPTIONS = [7, 30, 60, 90, 365];
+export const DAY_OPTIONS = [7, 30, 60, 90, 365];
 
 type ScopeOptionsProps = {
   scope: ScanScope;

@@ -1,4 +1,5 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { isEqual } from 'es-toolkit';
 import { useCallback, useLayoutEffect, useMemo, useRef, type ReactElement } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -28,7 +29,8 @@ const getRowType = (row: ResultRow): string => row.type;
 
 export function ResultGrid({ width, activeAssetId, onOpenPhoto }: ResultGridProps): ReactElement {
   const listRef = useRef<FlashListRef<ResultRow>>(null);
-  const { query, year } = useSearchStore((state) => state.request);
+  const request = useSearchStore((state) => state.request);
+  const { query } = request;
   const matches = useSearchStore((state) => state.matches.hits);
   const closeMatches = useSearchStore((state) => state.closeMatches.hits);
   const layout = useMemo(() => getGridLayout(width), [width]);
@@ -38,9 +40,12 @@ export function ResultGrid({ width, activeAssetId, onOpenPhoto }: ResultGridProp
   );
   const dragGesture = useDragSelection(listRef, layout);
 
+  const displayedRequestRef = useRef(request);
   useLayoutEffect(() => {
+    if (isEqual(displayedRequestRef.current, request)) return;
+    displayedRequestRef.current = request;
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query, year]);
+  }, [request]);
 
   const renderRow = useCallback<ListRenderItem<ResultRow>>(
     ({ item: row }) =>

@@ -23,6 +23,7 @@ import { RemainingTimeEstimator } from './remainingTime';
 import type { ScanDependencies } from './scanDependencies';
 
 const MAX_CONSECUTIVE_ENGINE_ERRORS = 10;
+const THUMBNAIL_INTERVAL_MS = 500;
 
 function addResults(job: ScanJob, results: PhotoResult[]): ScanJob {
   return {
@@ -42,6 +43,7 @@ export class JobRun {
   private readonly estimator = new RemainingTimeEstimator();
   private consecutiveEngineErrors = 0;
   private hasEngineFailed = false;
+  private lastThumbnailTime = -Infinity;
 
   constructor(
     private readonly dependencies: ScanDependencies,
@@ -99,6 +101,7 @@ export class JobRun {
       if (!result) return;
       results.set(item, result);
       this.trackEngineErrors(item, result);
+      this.publishCurrentPhoto(result);
       this.publishProgress([...results.values()]);
     });
 
@@ -122,8 +125,6 @@ export class JobRun {
 
   /** Resolves to null on an abort, without waiting for a recognizer that may hang. */
   private readAsset(asset: PhotoAsset): Promise<PhotoResult | null> {
-    const currentPhoto = { assetId: asset.id, modifiedAt: getModificationTime(asset) };
-    this.onProgress({ currentPhoto });
     return raceWithAbort(this.dependencies.photoReader.readPhoto(asset, this.signal), this.signal);
   }
 
@@ -134,6 +135,17 @@ export class JobRun {
     if (!failure) this.consecutiveEngineErrors = 0;
     if (isEngineError && !item.hasFailedBefore) this.consecutiveEngineErrors++;
     if (this.consecutiveEngineErrors >= MAX_CONSECUTIVE_ENGINE_ERRORS) this.hasEngineFailed = true;
+  }
+
+  // Only a photo that was read is safe to display: the image view would download a cloud-only
+  // photo without consent. Each thumbnail is a second decode, so their rate is limited.
+  private publishCurrentPhoto({ asset, failure }: PhotoResult): void {
+    const currentTime = this.dependencies.getCurrentTime();
+    if (failure || currentTime - this.lastThumbnailTime < THUMBNAIL_INTERVAL_MS) return;
+    this.lastThumbnailTime = currentTime;
+    this.onProgress({
+      currentPhoto: { assetId: asset.id, modifiedAt: getModificationTime(asset) },
+    });
   }
 
   private publishProgress(uncommittedResults: PhotoResult[]): void {

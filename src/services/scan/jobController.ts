@@ -57,14 +57,14 @@ export function createJobController(
   ): Promise<void> {
     // If this write fails, the next launch resumes the job from its last commit.
     await saveJob(database, job, pauseReason).catch(noop);
-    store.setState({ ...IDLE_STATE, job, pauseReason });
+    store.setState({ job, pauseReason, remainingMs: null });
   }
 
   async function executeRun(run: JobRun): Promise<void> {
     setWakeLock(true);
     try {
       await run.executeJob().finally(() => setWakeLock(false));
-      store.setState({ ...IDLE_STATE, job: run.committedJob });
+      store.setState({ job: run.committedJob, remainingMs: null });
     } catch (error) {
       await publishStoppedJob({ ...run.committedJob, state: 'paused' }, getPauseReason(error));
     }

@@ -215,3 +215,17 @@ describe('batches', () => {
     expect(await app.runScan()).toMatchObject({ failed: 0, withText: 1 });
   });
 });
+
+test('a cloud-only photo is never the current photo, whose display would download it', async () => {
+  const app = await TestApp.launch(
+    createPhotos(2, (index) => (index === 0 ? { recognitionError: 'cloud-only' } : {})),
+  );
+  const displayedIds = new Set();
+  app.services.scan.store.subscribe(({ currentPhoto }) => {
+    if (currentPhoto) displayedIds.add(currentPhoto.assetId);
+  });
+
+  await app.runScan();
+
+  expect([...displayedIds]).toEqual(['p1']);
+});

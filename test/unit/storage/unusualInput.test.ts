@@ -25,6 +25,12 @@ test('a date outside the range of Date does not break the detail', async () => {
   expect(await app.services.photos.getPhotoDetail('a')).toMatchObject({ scan: { hasText: true } });
 });
 
+test('a photo with a date outside the range of Date is found', async () => {
+  const app = await TestApp.launchAndScan([createPhoto('a', { createdAt: 9e15 })]);
+
+  expect(await app.findIds('receipt')).toEqual(['a']);
+});
+
 test('photos of one second are ordered by their milliseconds', async () => {
   const photos = createPhotos(3, (index) => ({ createdAt: 5900 - index }));
   const app = await TestApp.launchAndScan(photos.reverse());
