@@ -7,6 +7,9 @@ export const SEARCH_TABLES = `
     content = '', contentless_delete = 1
   );
 
+  -- Merges earlier than the default of 4, since a query opens every segment once per term.
+  INSERT INTO search_index (search_index, rank) VALUES ('automerge', 2);
+
   -- Yields the candidates for close matches. The rowid is candidate_photo.id: consecutive ids
   -- take less than half the space of photo keys in the posting lists.
   CREATE VIRTUAL TABLE candidate_index USING fts5(
