@@ -1,5 +1,6 @@
 import '@expo/metro-runtime';
 
+import { delay } from 'es-toolkit';
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
 
@@ -17,6 +18,9 @@ async function createRootElement(): Promise<ReactElement> {
   if (window.wordlightScenario) {
     const { services, fakes } = createScenarioPlatform(window.wordlightScenario, databaseFile);
     window.wordlightFakes = fakes;
+    // The screen benchmark starts here, in a task that excludes the creation of the fakes.
+    await delay(0);
+    performance.mark('app-mount');
     return <App services={services} />;
   }
 

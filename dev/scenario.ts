@@ -38,6 +38,8 @@ export type Scenario = {
   launchRequest?: LaunchRequest;
   /** The size of a seeded library that is added to `photos`. */
   generatedPhotoCount?: number;
+  /** One image for every photo, instead of SVGs, which a browser lays out on its main thread. */
+  imageUrl?: string;
 };
 
 /** The running app's fakes, for a test to inspect and mutate through `page.evaluate`. */

@@ -10,13 +10,18 @@ const GENERATED_LIBRARY_SEED = 1;
  * demand, with its asset id as the fragment.
  */
 export class BrowserPhotoLibrary extends FakePhotoLibrary {
+  /** Replaces the generated images. */
+  imageUrl: string | undefined;
+
   addGeneratedPhotos(photoCount: number): void {
     generateLibrary(photoCount, GENERATED_LIBRARY_SEED).forEach((photo) => this.putPhoto(photo));
   }
 
   override getPhotoUri(assetId: string): string {
     const photo = this.findAccessiblePhoto(assetId) ?? { id: assetId, createdAt: null };
-    return photo.uri ?? `${createPhotoDataUrl(photo)}#${encodeURIComponent(assetId)}`;
+    return (
+      photo.uri ?? `${this.imageUrl ?? createPhotoDataUrl(photo)}#${encodeURIComponent(assetId)}`
+    );
   }
 
   override findAccessiblePhotoByUri(uri: string): FakePhoto | undefined {

@@ -15,6 +15,7 @@ import { createBrowserPlatform } from './createBrowserPlatform';
 function createFakes(scenario: Scenario, databaseFile: OpfsDatabaseFile): ScenarioFakes {
   const library = new BrowserPhotoLibrary(scenario.photos);
   library.addGeneratedPhotos(scenario.generatedPhotoCount ?? 0);
+  library.imageUrl = scenario.imageUrl;
   library.access = scenario.access ?? library.access;
   library.accessOnRequest = scenario.accessOnRequest ?? library.accessOnRequest;
   library.limitedAssetIds = new Set(scenario.limitedAssetIds);

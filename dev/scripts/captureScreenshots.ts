@@ -24,9 +24,8 @@ test('README screenshots', async ({ page }) => {
   await clickButton(page, 'Allow photo access');
   await clickButton(page, 'Scan');
   await page.getByRole('radio', { name: 'All photos' }).click();
-  await clickButton(page, 'Start');
-  await page.getByText(/left$/).waitFor();
   await saveScreenshot(page, 'scan');
+  await clickButton(page, 'Start');
   await page.getByTestId('toast').waitFor();
   await page.getByTestId('toast').waitFor({ state: 'hidden' });
 

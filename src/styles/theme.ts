@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 
 import { DARK_COLORS, LIGHT_COLORS, type ThemeColors } from './colors';
 
@@ -25,6 +25,11 @@ export function createThemeHook<Value>(
 }
 
 export const useColors = createThemeHook((colors) => colors);
+
+/** Keeps a white screenshot, or a night photo in the dark theme, from merging with the canvas. */
+export function getPhotoEdgeStyle(colors: ThemeColors): ViewStyle {
+  return { borderWidth: StyleSheet.hairlineWidth, borderColor: colors.track };
+}
 
 export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (colors: ThemeColors) => Styles,

@@ -5,7 +5,7 @@ import { IconBadge } from '@/components/ui/IconBadge';
 import { PhotoImage } from '@/components/ui/PhotoImage';
 import { useScanStore } from '@/hooks/appContext';
 import { RADII } from '@/styles/metrics';
-import { createStylesHook } from '@/styles/theme';
+import { createStylesHook, getPhotoEdgeStyle } from '@/styles/theme';
 
 export function CurrentPhotoPreview(): ReactElement {
   const styles = useStyles();
@@ -39,5 +39,6 @@ const useStyles = createStylesHook((colors) => ({
     overflow: 'hidden',
     borderRadius: RADII.card + 8,
     backgroundColor: colors.surfaceStrong,
+    ...getPhotoEdgeStyle(colors),
   },
 }));

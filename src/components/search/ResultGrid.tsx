@@ -1,6 +1,13 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { isEqual } from 'es-toolkit';
-import { useCallback, useLayoutEffect, useMemo, useRef, type ReactElement } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  type ReactElement,
+} from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
@@ -29,10 +36,11 @@ const getRowType = (row: ResultRow): string => row.type;
 
 export function ResultGrid({ width, activeAssetId, onOpenPhoto }: ResultGridProps): ReactElement {
   const listRef = useRef<FlashListRef<ResultRow>>(null);
-  const request = useSearchStore((state) => state.request);
+  // Deferred, so that React can interrupt the grid's render for the next keystroke.
+  const request = useDeferredValue(useSearchStore((state) => state.request));
   const { query } = request;
-  const matches = useSearchStore((state) => state.matches.hits);
-  const closeMatches = useSearchStore((state) => state.closeMatches.hits);
+  const matches = useDeferredValue(useSearchStore((state) => state.matches.hits));
+  const closeMatches = useDeferredValue(useSearchStore((state) => state.closeMatches.hits));
   const layout = useMemo(() => getGridLayout(width), [width]);
   const rows = useMemo(
     () => buildResultRows(matches, closeMatches, layout.columnCount),
@@ -82,6 +90,7 @@ export function ResultGrid({ width, activeAssetId, onOpenPhoto }: ResultGridProp
           ref={listRef}
           testID="result-grid"
           data={rows}
+          drawDistance={layout.tileSize}
           keyExtractor={getRowKey}
           getItemType={getRowType}
           renderItem={renderRow}

@@ -1,16 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { HighlightedText } from '@/components/ui/HighlightedText';
-import { Icon } from '@/components/ui/Icon';
-import { PhotoImage } from '@/components/ui/PhotoImage';
 import { Touchable } from '@/components/ui/Touchable';
 import { useSelectionStore, useStores } from '@/hooks/appContext';
-import { RADII } from '@/styles/metrics';
-import { createStylesHook } from '@/styles/theme';
 import type { SearchHit, Snippet } from '@/types/search';
 import { formatDateTime } from '@/utils/formatting';
 
+import { ResultThumbnail } from './ResultThumbnail';
 import { LONG_PRESS_MS } from './useDragSelection';
 
 export const SNIPPET_LINE_COUNT = 2;
@@ -31,7 +27,6 @@ export function ResultTile({
   isActive,
   onOpenPhoto,
 }: ResultTileProps): ReactElement {
-  const styles = useStyles();
   const { selection } = useStores();
   const isSelecting = useSelectionStore((state) => state.isSelecting);
   const isSelected = useSelectionStore((state) => state.selectedIds.has(hit.assetId));
@@ -57,15 +52,11 @@ export function ResultTile({
       onPress={handlePress}
       onLongPress={handleLongPress}
     >
-      <View style={styles.thumbnail}>
-        <PhotoImage photo={hit} style={StyleSheet.absoluteFill} />
-        {(isSelecting ? isSelected : isActive) && <View style={styles.outline} />}
-        {isSelecting && (
-          <View style={[styles.checkbox, isSelected && styles.checkedCheckbox]}>
-            {isSelected && <Icon name="check-bold" color="onAccent" size={14} />}
-          </View>
-        )}
-      </View>
+      <ResultThumbnail
+        photo={hit}
+        isMarked={isSelecting ? isSelected : isActive}
+        hasCheckbox={isSelecting}
+      />
       <HighlightedText
         snippet={snippet}
         variant="snippet"
@@ -75,33 +66,3 @@ export function ResultTile({
     </Touchable>
   );
 }
-
-const useStyles = createStylesHook((colors) => ({
-  thumbnail: {
-    aspectRatio: 1,
-    marginBottom: 6,
-    overflow: 'hidden',
-    borderRadius: RADII.thumbnail,
-    backgroundColor: colors.surfaceStrong,
-  },
-  outline: {
-    ...StyleSheet.absoluteFill,
-    borderWidth: 3,
-    borderRadius: RADII.thumbnail,
-    borderColor: colors.accent,
-  },
-  checkbox: {
-    position: 'absolute',
-    top: 8,
-    end: 8,
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: 26,
-    height: 26,
-    borderRadius: 13,
-    borderWidth: 2,
-    borderColor: colors.onDark,
-    backgroundColor: colors.checkboxOverlay,
-  },
-  checkedCheckbox: { backgroundColor: colors.accent },
-}));

@@ -1,14 +1,9 @@
-import { clamp } from 'es-toolkit';
-
 import type { EpochMs, IsoDateTime } from '@/types/common';
 import type { SqlExecutor } from '@/types/database';
 import type { DetectedItem, ScannedPhoto, TextBlock } from '@/types/entities';
 import type { FailedPhoto } from '@/types/library';
 
 import { FIXED_POINT_SCALE } from './photoWrites';
-
-/** The limit of a JavaScript Date, on either side of the epoch. */
-const MAX_DATE_MS = 8.64e15;
 
 export type StoredScan = {
   scan: ScannedPhoto;
@@ -52,7 +47,7 @@ const SELECT_SCAN = `
 `;
 
 function toIsoDateTime(time: EpochMs): IsoDateTime {
-  return new Date(clamp(time, -MAX_DATE_MS, MAX_DATE_MS)).toISOString();
+  return new Date(time).toISOString();
 }
 
 function formatUuid(hex: string): string {
