@@ -15,6 +15,8 @@ export class FakeHandoffs implements SystemHandoffs {
   /** Makes every hand-off reject. */
   shouldFail = false;
   readonly records: HandoffRecord[] = [];
+  /** The content of the shared document's file, or null if there is no file. */
+  storedDocumentText: string | null = null;
 
   async canPlaceCalls(): Promise<boolean> {
     return this.hasTelephony;
@@ -37,7 +39,12 @@ export class FakeHandoffs implements SystemHandoffs {
   }
 
   shareTextDocument(fileName: string, text: string): Promise<void> {
+    this.storedDocumentText = text;
     return this.recordHandoff({ type: 'document', fileName, text });
+  }
+
+  async deleteTextDocument(): Promise<void> {
+    this.storedDocumentText = null;
   }
 
   protected async recordHandoff(record: HandoffRecord): Promise<void> {

@@ -49,6 +49,6 @@ export function createDeviceHandoffs(): SystemHandoffs {
     async copyText(text) {
       await Clipboard.setStringAsync(text);
     },
-    shareTextDocument: createTextDocumentSharer(FileSystem, Sharing),
+    ...createTextDocumentSharer(FileSystem, Sharing),
   };
 }

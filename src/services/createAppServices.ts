@@ -9,6 +9,7 @@ import { createResultActionService } from './actions/resultActionService';
 import { createTextActionService } from './actions/textActionService';
 import { createExtractionService } from './extraction/extractionService';
 import { importExtensionInbox } from './extraction/inboxImport';
+import { createDeletedTextEraser } from './library/deletedTextEraser';
 import { createIndexWriter } from './library/indexWriter';
 import { isAccessGranted } from './library/libraryAccess';
 import { createLibraryService } from './library/libraryService';
@@ -26,7 +27,7 @@ async function composeServices(
   platform: PlatformServices,
   database: Database,
 ): Promise<Omit<AppServices, 'indexHealth'>> {
-  const { recognizer, systemSearchIndex, wakeLock, deviceLanguages } = platform;
+  const { recognizer, handoffs, systemSearchIndex, wakeLock, deviceLanguages } = platform;
   const adapters = platform.createLibraryAdapters(database);
   const common = {
     database,
@@ -40,8 +41,15 @@ async function composeServices(
   const settingsStore = settings.store;
   const libraryStore = await loadLibraryStore(database, adapters.library);
   const recoveredJob = await recoverJob(database);
+  // A failure must not prevent the launch. The next share deletes the document again.
+  await handoffs.deleteTextDocument().catch(noop);
 
-  const indexWriter = createIndexWriter({ ...common, libraryStore });
+  const textEraser = createDeletedTextEraser(database, handoffs);
+  const indexWriter = createIndexWriter({
+    ...common,
+    libraryStore,
+    onTextDeletion: textEraser.handleTextDeletion,
+  });
   const photoReader = createPhotoReader({ ...common, settingsStore });
   const libraryService = createLibraryService({
     ...common,
@@ -70,17 +78,20 @@ async function composeServices(
     settings,
     photos: createPhotoService({ ...common, filterAccessible }),
     search: createSearchService({ database, filterAccessible }),
-    textActions: createTextActionService(platform.handoffs),
+    textActions: createTextActionService(handoffs),
     resultActions: createResultActionService({ ...common, writer: adapters.writer }),
     extraction: createExtractionService({ ...common, indexWriter, photoReader }),
 
     async handleForeground() {
+      textEraser.setInBackground(false);
       await Promise.all([libraryService.handleForeground(), scan.handleForeground()]);
       await systemSearch?.synchronizeItems().catch(noop);
+      await textEraser.finishErasure();
     },
 
     async handleBackground() {
       libraryService.handleBackground();
+      textEraser.setInBackground(true);
       await scan.handleBackground();
     },
 
@@ -89,7 +100,7 @@ async function composeServices(
         await scan.cancelAndEraseIndex();
       } finally {
         // Compaction can fail after the rows were deleted.
-        await systemSearch?.synchronizeItems();
+        await Promise.all([systemSearch?.synchronizeItems(), handoffs.deleteTextDocument()]);
       }
     },
 
@@ -97,6 +108,7 @@ async function composeServices(
       unsubscribeFromLibrary();
       libraryService.close();
       systemSearch?.close();
+      textEraser.setInBackground(true);
       await scan.handleBackground();
       await database.close();
     },

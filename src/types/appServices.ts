@@ -55,7 +55,7 @@ export type AppServices = {
   handleForeground(): Promise<void>;
   /** Pauses a running scan and commits its finished photos. Never rejects. */
   handleBackground(): Promise<void>;
-  /** Cancels any scan and erases all recognised text from the index and from system search. */
+  /** Cancels any scan and erases the index, its copy in system search and the shared document. */
   clearIndex(): Promise<void>;
   /** Stops all work and closes the index. */
   close(): Promise<void>;

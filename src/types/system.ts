@@ -16,6 +16,8 @@ export interface SystemHandoffs {
   copyText(text: string): Promise<void>;
   /** Writes `text` as UTF-8 and opens the share sheet. */
   shareTextDocument(fileName: string, text: string): Promise<void>;
+  /** Deletes the file of the last `shareTextDocument` call, if it still exists. */
+  deleteTextDocument(): Promise<void>;
 }
 
 export type PinMapProps = {

@@ -128,6 +128,11 @@ export class TestApp {
     return connection.queryRows<Row>(sql, parameters);
   }
 
+  /** Searches the raw bytes, which include free pages and full-text segments. */
+  isTextInFile(text: string) {
+    return Buffer.from(this.platform.databaseFile.exportBytes()).includes(text);
+  }
+
   async countRows(table: string) {
     const [{ rowCount }] = await this.queryRows(`SELECT count(*) AS rowCount FROM ${table}`);
     return rowCount;

@@ -48,6 +48,8 @@ type Dependencies = {
   libraryStore: StoreApi<LibraryState>;
   getCurrentTime: () => EpochMs;
   createUuid: () => string;
+  /** Called once after a listing whose reconciliation deleted photos with text. */
+  onTextDeletion: () => void;
 };
 
 export function createIndexWriter(dependencies: Dependencies): IndexWriter {
@@ -112,11 +114,15 @@ export function createIndexWriter(dependencies: Dependencies): IndexWriter {
     const previousCounts = libraryStore.getState().counts;
     let counts = previousCounts;
     let hasTextChanged = false;
-    const onTextChange = (): void => {
-      hasTextChanged = true;
-    };
+    let hasDeletedText = false;
     try {
-      const snapshot = await reconcileEntries({ database, library, listing, onTextChange });
+      const snapshot = await reconcileEntries({
+        database,
+        library,
+        listing,
+        onTextChange: () => (hasTextChanged = true),
+        onTextDeletion: () => (hasDeletedText = true),
+      });
       const { photos } = snapshot;
       changedAssetIds = new Set(photos.filter(isChangedSinceLastScan).map(({ asset }) => asset.id));
       const states = compact(photos.map((photo) => photo.state));
@@ -126,6 +132,7 @@ export function createIndexWriter(dependencies: Dependencies): IndexWriter {
     } finally {
       // Pages that were committed before a failure have changed the results too.
       publishState(counts, hasTextChanged);
+      if (hasDeletedText) dependencies.onTextDeletion();
     }
   }
 

@@ -1,6 +1,6 @@
-import { yieldToEventLoop } from '@/services/storage/bulkStatements';
 import type { PhotoState } from '@/services/storage/indexEntries';
 import type { LibraryAccess, PhotoAsset, PhotoLibrary } from '@/types/photoLibrary';
+import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 
 import { isAccessGranted } from './libraryAccess';
 

@@ -77,7 +77,8 @@ export function planPhotoWrite(
   const record = createRecord(result, currentAsset, scannedAt);
 
   const isUnchanged = previous && !previous.isEdited && previous.modifiedAt === record.modifiedAt;
-  if (isUnchanged && (failure || isProvisional)) {
+  // `record.isEdited` means that `result` is of an earlier version of the photo than `previous`.
+  if (isUnchanged && (failure || isProvisional || record.isEdited)) {
     if (previous.status === 'scanned') return null;
     if (failure) {
       return { record: markFailed({ ...record, ...previous }, failure), previous, keepsText: true };

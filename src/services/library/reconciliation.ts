@@ -20,6 +20,8 @@ type ReconciliationOptions = {
   listing: LibraryListing;
   /** Called after each commit that changed a photo with text. */
   onTextChange: () => void;
+  /** Called after each commit that deleted a photo with text. */
+  onTextDeletion: () => void;
 };
 
 function matchesAsset(entry: IndexEntry, asset: PhotoAsset): boolean {
@@ -41,7 +43,7 @@ function applyAsset(entry: IndexEntry, asset: PhotoAsset): IndexEntry {
 
 /** Updates, hides or deletes entries that differ from the listing. Returns the accessible ones. */
 async function correctEntries(
-  { database, library, listing, onTextChange }: ReconciliationOptions,
+  { database, library, listing, onTextChange, onTextDeletion }: ReconciliationOptions,
   entries: IndexEntry[],
 ): Promise<LibraryPhoto[]> {
   // A listing can skip a photo or predate its scan, so each difference is confirmed. Access is
@@ -76,6 +78,7 @@ async function correctEntries(
     await updateCreationTimes(transaction, redated);
   });
   if (changed.some((entry) => entry.hasText)) onTextChange();
+  if (deleted.some((entry) => entry.hasText)) onTextDeletion();
   return photos;
 }
 
@@ -83,6 +86,8 @@ async function correctEntries(
 export async function reconcileEntries(options: ReconciliationOptions): Promise<LibrarySnapshot> {
   const { access, assetsById, isExhaustive } = options.listing;
   const photos: LibraryPhoto[] = [];
+  // Keyed by asset id, since a new creation time can move an entry to a page that is still to come.
+  const correctedPhotos = new Map<string, LibraryPhoto>();
 
   await forEachEntryPage(options.database, async (entries) => {
     const mismatched: IndexEntry[] = [];
@@ -93,8 +98,12 @@ export async function reconcileEntries(options: ReconciliationOptions): Promise<
       if (asset && matchesAsset(entry, asset)) photos.push({ asset, state: entry, isAdded: false });
       else if (!staysHidden) mismatched.push(entry);
     }
-    if (mismatched.length > 0) photos.push(...(await correctEntries(options, mismatched)));
+    if (mismatched.length === 0) return;
+    for (const photo of await correctEntries(options, mismatched)) {
+      correctedPhotos.set(photo.asset.id, photo);
+    }
   });
+  for (const photo of correctedPhotos.values()) photos.push(photo);
 
   const baseline = await readBaseline(options.database);
   for (const asset of assetsById.values()) {

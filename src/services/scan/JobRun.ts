@@ -2,7 +2,6 @@ import pLimit from 'p-limit';
 
 import { assertAccessGranted, getAssetsById } from '@/services/library/libraryAccess';
 import { CRASH_FAILURE, hasRecognizedText, type PhotoResult } from '@/services/library/photoResult';
-import { yieldToEventLoop } from '@/services/storage/bulkStatements';
 import { pruneBaseline } from '@/services/storage/scanBaseline';
 import { isJobPlanned, saveJob } from '@/services/storage/scanJobs';
 import {
@@ -15,6 +14,7 @@ import type { ScanJob } from '@/types/entities';
 import type { PhotoAsset } from '@/types/photoLibrary';
 import type { ScanState } from '@/types/scan';
 import { getModificationTime } from '@/utils/assetDates';
+import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 
 import { planJob } from './jobPlanner';
 import { EngineFailureError } from './pauseReason';

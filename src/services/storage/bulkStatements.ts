@@ -1,14 +1,10 @@
-import { chunk, delay } from 'es-toolkit';
+import { chunk } from 'es-toolkit';
 
 import type { SqlExecutor } from '@/types/database';
+import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 
 /** The rows per call when a whole table is read or written. */
 export const PAGE_SIZE = 2000;
-
-/** Lets input and rendering run between two pages of work. */
-export function yieldToEventLoop(): Promise<void> {
-  return delay(0);
-}
 
 /**
  * Binds `rows` as one JSON array for `json_each(?)`, so any row count costs one native call.

@@ -1,8 +1,9 @@
 import type { EpochMs } from '@/types/common';
 import type { SqlExecutor, SqlValue } from '@/types/database';
 import type { ScanFailureCode, ScanStatus } from '@/types/entities';
+import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 
-import { PAGE_SIZE, yieldToEventLoop } from './bulkStatements';
+import { PAGE_SIZE } from './bulkStatements';
 
 /** What the index records about a photo, without its recognised text. */
 export type PhotoState = {

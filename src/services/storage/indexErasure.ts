@@ -1,5 +1,5 @@
 import { clearSearchIndex } from '@/services/search/searchIndexWriter';
-import type { Database } from '@/types/database';
+import type { Database, SqlExecutor } from '@/types/database';
 
 import { DatabaseError } from './databaseErrors';
 import { setSystemSearchStatus } from './systemSearchOutbox';
@@ -19,6 +19,10 @@ const DELETE_INDEX_ROWS = `
   UPDATE library_state SET has_baseline = 0;
 `;
 
+const FULL_TEXT_TABLES = ['search_index', 'candidate_index'];
+/** About 400 KB per table, which bounds the time for which one step blocks a search. */
+const MERGE_STEP_PAGE_COUNT = 100;
+
 export function deleteIndexRows(database: Database): Promise<void> {
   return database.runTransaction(async (transaction) => {
     await setSystemSearchStatus(transaction, 'unknown');
@@ -27,9 +31,49 @@ export function deleteIndexRows(database: Database): Promise<void> {
   });
 }
 
-/** Shrinks the file and truncates the write-ahead log, which still holds the deleted text. */
-export async function compactDatabase(database: Database): Promise<void> {
-  await database.executeScript('VACUUM');
+/** The log keeps earlier versions of each page, and so deleted text, until it is truncated. */
+export async function truncateWriteAheadLog(database: Database): Promise<void> {
   const [{ busy }] = await database.queryRows<{ busy: number }>('PRAGMA wal_checkpoint(TRUNCATE)');
   if (busy) throw new DatabaseError('wal_checkpoint(TRUNCATE) failed: database is locked');
+}
+
+export async function compactDatabase(database: Database): Promise<void> {
+  try {
+    await database.executeScript('VACUUM');
+  } finally {
+    // VACUUM fails on a full disk.
+    await truncateWriteAheadLog(database);
+  }
+}
+
+async function readTotalChanges(executor: SqlExecutor): Promise<number> {
+  const [row] = await executor.queryRows<{ total: number }>('SELECT total_changes() AS total');
+  return row.total;
+}
+
+/** Resolves to false if no table had work to do. See https://sqlite.org/fts5.html#the_merge_command */
+function runMergeCommand(database: Database, pageCount: number): Promise<boolean> {
+  return database.runTransaction(async (transaction) => {
+    const initialChanges = await readTotalChanges(transaction);
+    for (const table of FULL_TEXT_TABLES) {
+      await transaction.execute(
+        `INSERT INTO ${table} (${table}, rank) VALUES ('merge', ${pageCount})`,
+      );
+    }
+    // A command without work counts as one change.
+    return (await readTotalChanges(transaction)) - initialChanges > FULL_TEXT_TABLES.length;
+  });
+}
+
+/**
+ * Starts to merge all segments of each full-text table into one, which omits the words of deleted
+ * rows. FTS5 stores the progress, so the merge can continue after a restart.
+ */
+export async function startFullTextMerge(database: Database): Promise<void> {
+  await runMergeCommand(database, -1);
+}
+
+/** Runs one step. Resolves to false once no merge is in progress. */
+export function continueFullTextMerge(database: Database): Promise<boolean> {
+  return runMergeCommand(database, MERGE_STEP_PAGE_COUNT);
 }

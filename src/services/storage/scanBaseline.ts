@@ -1,6 +1,7 @@
 import type { SqlExecutor } from '@/types/database';
+import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 
-import { executeInPages, PAGE_SIZE, yieldToEventLoop } from './bulkStatements';
+import { executeInPages, PAGE_SIZE } from './bulkStatements';
 
 type BaselinePage = { assetIdsJson: string; lastId: number | null };
 

@@ -3,7 +3,6 @@ import { noop, uniqBy } from 'es-toolkit';
 import pTimeout from 'p-timeout';
 
 import { isAccessGranted } from '@/services/library/libraryAccess';
-import { yieldToEventLoop } from '@/services/storage/bulkStatements';
 import {
   deleteOutboxRows,
   readOutboxRows,
@@ -17,6 +16,7 @@ import type { Database } from '@/types/database';
 import type { Settings } from '@/types/entities';
 import type { LibraryState } from '@/types/library';
 import type { SystemSearchIndex, SystemSearchItem } from '@/types/system';
+import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 
 const OUTBOX_PAGE_SIZE = 200;
 const MAX_TITLE_LENGTH = 80;

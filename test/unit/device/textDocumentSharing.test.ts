@@ -67,13 +67,13 @@ describe('createTextDocumentSharer', () => {
   it('leaves a UTF-8 file for the receiving app to read after the sheet closes', async () => {
     const shareAsync = vi.fn();
 
-    await createSharer(shareAsync)('a.txt', 'Café 旅');
+    await createSharer(shareAsync).shareTextDocument('a.txt', 'Café 旅');
 
     expect(readFileSync(shareAsync.mock.calls[0][0], 'utf8')).toBe('Café 旅');
   });
 
   it('keeps only the latest document', async () => {
-    const shareTextDocument = createSharer();
+    const { shareTextDocument } = createSharer();
 
     await shareTextDocument('a.txt', 'first');
     await shareTextDocument('b.txt', 'second');
@@ -81,10 +81,10 @@ describe('createTextDocumentSharer', () => {
     expect(readdirSync(join(cachePath, 'text-documents'))).toEqual(['b.txt']);
   });
 
-  it('deletes the last document at the next launch', async () => {
-    await createSharer()('a.txt', 'first');
+  it('deletes the document of an earlier launch', async () => {
+    await createSharer().shareTextDocument('a.txt', 'first');
 
-    createSharer();
+    await createSharer().deleteTextDocument();
 
     expect(readdirSync(cachePath)).toEqual([]);
   });

@@ -1,6 +1,8 @@
 import { delay, noop } from 'es-toolkit';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 
+import { PAGE_SIZE } from '@/services/storage/bulkStatements';
+
 import {
   interceptListing,
   recordStatements,
@@ -81,6 +83,25 @@ describe('deletions and edits', () => {
     await reconcileIndex();
 
     expect(app.libraryState.indexRevision).toBe(indexRevision + 1);
+  });
+});
+
+describe('a photo whose new creation time moves it to a later page of the index', () => {
+  const PHOTO_COUNT = PAGE_SIZE + 1;
+
+  beforeEach(async () => {
+    app = await TestApp.launchAndScan(createPhotos(PHOTO_COUNT, () => ({ lines: [] })));
+    app.editPhoto('p0', { createdAt: getTimeDaysAgo(900), lines: ['ticket'] });
+  });
+
+  test('is counted once', async () => {
+    await reconcileIndex();
+
+    expect(app.libraryState.counts).toMatchObject({ total: PHOTO_COUNT, scanned: PHOTO_COUNT });
+  });
+
+  test('is scanned once', async () => {
+    expect(await app.runScan()).toMatchObject({ state: 'done', total: 1, withText: 1 });
   });
 });
 

@@ -166,6 +166,17 @@ describe('rescan', () => {
     expect(await app.findIds('receipt')).toEqual(['p49']);
   });
 
+  test('is not overwritten by a batch that read the photo before an edit', async () => {
+    const unblock = await startBlockedScan(app, 'p5');
+    app.editPhoto('p0', { lines: ['ticket'] });
+    await app.services.scan.rescanPhoto('p0');
+
+    unblock();
+    await app.waitForScan();
+
+    expect(await app.findIds('ticket')).toEqual(['p0']);
+  });
+
   test('a failed rescan of an unchanged photo keeps its text', async () => {
     await app.services.scan.rescanPhoto('p0');
     app.library.updatePhoto('p0', { recognitionError: 'engine' });

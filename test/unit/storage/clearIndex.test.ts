@@ -1,6 +1,6 @@
 import { beforeEach, expect, test } from 'vitest';
 
-import { failStatements, startBlockedScan } from '../../support/faultInjection';
+import { failStatements, recordStatements, startBlockedScan } from '../../support/faultInjection';
 import { createPhotos } from '../../support/photoFixtures';
 import { TestApp } from '../../support/TestApp';
 
@@ -13,7 +13,7 @@ beforeEach(async () => {
 
 function isWordInFile() {
   // Its first trigram, which the search tables also store.
-  return Buffer.from(app.platform.databaseFile.exportBytes()).includes(SECRET_WORD.slice(0, 3));
+  return app.isTextInFile(SECRET_WORD.slice(0, 3));
 }
 
 test('no recognised word or query is left in the file', async () => {
@@ -30,6 +30,38 @@ test('no recognised word or query is left in the file', async () => {
   await app.services.clearIndex();
 
   expect(isWordInFile()).toBe(false);
+});
+
+test('the last shared text document is deleted', async () => {
+  await app.services.textActions.shareTextDocument(SECRET_WORD, 0);
+  expect(app.platform.handoffs.storedDocumentText).toBe(SECRET_WORD);
+
+  await app.services.clearIndex();
+
+  expect(app.platform.handoffs.storedDocumentText).toBeNull();
+});
+
+test('the write-ahead log is truncated even if VACUUM fails', async () => {
+  const statements: string[] = [];
+  app.onDatabaseCall = (sql) => {
+    statements.push(sql);
+    if (sql === 'VACUUM') throw new Error('database or disk is full');
+  };
+
+  await expect(app.services.clearIndex()).rejects.toThrow('disk is full');
+
+  expect(statements.at(-1)).toBe('PRAGMA wal_checkpoint(TRUNCATE)');
+});
+
+test('the next launch truncates the write-ahead log after a crash', async () => {
+  app.onDatabaseCall = (sql) => sql === 'VACUUM' && app.crashProcess();
+  void app.services.clearIndex();
+  await app.crashed;
+  const statements = recordStatements(app);
+
+  await app.launchProcess();
+
+  expect(statements).toContain('PRAGMA wal_checkpoint(TRUNCATE)');
 });
 
 test('a running scan is cancelled and saves nothing afterwards', async () => {
