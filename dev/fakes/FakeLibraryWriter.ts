@@ -1,5 +1,6 @@
 import { union } from 'es-toolkit';
 
+import { createWriteResult } from '@/services/library-writes/writeResults';
 import type { ProgressListener } from '@/types/common';
 import type {
   AlbumTarget,
@@ -50,11 +51,9 @@ export class FakeLibraryWriter implements LibraryWriter {
     const results = assetIds.map((assetId, index) => {
       onProgress(index + 1);
       const photo = this.library.findAccessiblePhoto(assetId);
-      if (!photo || photo.isReadOnly) {
-        return { assetId, failReason: 'The photo library refused the change.' };
-      }
+      if (!photo || photo.isReadOnly) return createWriteResult(assetId, 'refused');
       this.library.updatePhoto(assetId, getChanges(photo));
-      return { assetId, failReason: null };
+      return createWriteResult(assetId, null);
     });
     const successes = results.filter(({ failReason }) => failReason === null);
     await this.library.commitUpdates(successes.map(({ assetId }) => assetId));

@@ -7,20 +7,8 @@ import {
   type TextRecognizer,
 } from '@/types/textRecognizer';
 
+import { cropLines, layOutLines } from './fakeLines';
 import type { FakePhotoLibrary } from './FakePhotoLibrary';
-
-const MAX_LINE_PITCH = 0.08;
-
-/** Gives each plain string a box, from top to bottom in one centred column. */
-export function layOutLines(lines: (string | RecognizedLine)[]): RecognizedLine[] {
-  const pitch = Math.min(MAX_LINE_PITCH, 0.8 / lines.length);
-  const top = (1 - pitch * lines.length) / 2;
-  return lines.map((line, index) =>
-    typeof line === 'string'
-      ? { text: line, x: 0.1, y: top + index * pitch, w: 0.8, h: pitch * 0.7, confidence: 0.95 }
-      : line,
-  );
-}
 
 /** Returns the fixed `lines` of a fake photo, or throws its `recognitionError`. */
 export class FakeTextRecognizer implements TextRecognizer {
@@ -47,7 +35,8 @@ export class FakeTextRecognizer implements TextRecognizer {
     if (errorCode && !isDownloaded) {
       throw new RecognitionError(errorCode, `Simulated ${errorCode} error for asset ${photo.id}`);
     }
-    return layOutLines(photo.lines ?? []);
+    const lines = layOutLines(photo.lines ?? []);
+    return options.region ? cropLines(lines, options.region) : lines;
   }
 
   async detectItems(text: string): Promise<Detection[]> {

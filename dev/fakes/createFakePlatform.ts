@@ -6,6 +6,7 @@ import type { PlatformServices } from '@/types/platformServices';
 
 import { MemoryDatabaseFile } from '../sqlite/MemoryDatabaseFile';
 import { FakeHandoffs } from './FakeHandoffs';
+import { FakeLaunchRequestSource } from './FakeLaunchRequestSource';
 import { FakeLibraryWriter } from './FakeLibraryWriter';
 import type { FakePhoto } from './fakePhoto';
 import { FakePhotoLibrary } from './FakePhotoLibrary';
@@ -38,7 +39,7 @@ export async function createFakePlatform(photos: FakePhoto[] = []): Promise<Fake
     recognizer: new FakeTextRecognizer(library),
     handoffs: new FakeHandoffs(),
     systemSearchIndex: null,
-    launchRequests: { subscribe: () => () => {}, returnToSender: async () => {} },
+    launchRequests: new FakeLaunchRequestSource(),
     wakeLock: new FakeWakeLock(),
     PinMap: () => null,
     deviceLanguages: ['en-US'],

@@ -3,7 +3,7 @@ import { escape, sumBy } from 'es-toolkit';
 import type { RecognizedLine } from '@/types/textRecognizer';
 
 import { DEFAULT_PHOTO_SIZE, type FakePhoto } from '../fakes/fakePhoto';
-import { layOutLines } from '../fakes/FakeTextRecognizer';
+import { layOutLines } from '../fakes/fakeLines';
 
 const BACKGROUND_GRADIENTS = [
   ['#A9774B', '#53361F'],

@@ -1,9 +1,9 @@
+import { FULL_IMAGE_BOX } from '@/services/recognition/boxes';
 import type { NormalizedBox } from '@/types/common';
 import { RecognitionError } from '@/types/textRecognizer';
 
 import { readFormatName } from '../library/imageMetadata';
 
-const FULL_IMAGE: NormalizedBox = { x: 0, y: 0, w: 1, h: 1 };
 const MAX_PIXEL_COUNT = 4_000_000;
 
 async function decodeImage(file: File): Promise<ImageBitmap> {
@@ -22,7 +22,7 @@ async function decodeImage(file: File): Promise<ImageBitmap> {
 /** Draws `region` of the upright image, downscaled to at most `MAX_PIXEL_COUNT` pixels. */
 export async function decodeImageRegion(
   file: File,
-  region: NormalizedBox = FULL_IMAGE,
+  region: NormalizedBox = FULL_IMAGE_BOX,
 ): Promise<OffscreenCanvas> {
   const bitmap = await decodeImage(file);
   const regionWidth = region.w * bitmap.width;

@@ -1,13 +1,13 @@
 import type { ImageErrorCode, TextRecognitionModule } from '@modules/text-recognition';
 import { sortBy } from 'es-toolkit';
 
+import { FULL_IMAGE_BOX } from '@/services/recognition/boxes';
 import {
   listMlKitLanguages,
   orderVisionLanguages,
   selectMlKitScripts,
 } from '@/services/recognition/engineLanguages';
 import { mergeModelResults } from '@/services/recognition/mergeModelResults';
-import type { NormalizedBox } from '@/types/common';
 import {
   RecognitionError,
   type RecognitionErrorCode,
@@ -20,7 +20,6 @@ const MAX_PIXEL_COUNT = 4096 * 4096;
 const MAX_TILED_PIXEL_COUNT = 2 * MAX_PIXEL_COUNT;
 /** One photo is decoded while another is recognized. Vision is reported to hang above two. */
 const CONCURRENCY = 2;
-const FULL_REGION: NormalizedBox = { x: 0, y: 0, w: 1, h: 1 };
 
 type ImageFailure = {
   nativeCode: ImageErrorCode;
@@ -60,7 +59,7 @@ export function createDeviceTextRecognizer(nativeModule: TextRecognitionModule):
         ? orderVisionLanguages(languages)
         : selectMlKitScripts(languages);
       const options = {
-        region: region ?? FULL_REGION,
+        region: region ?? FULL_IMAGE_BOX,
         maxPixelCount: region ? MAX_TILED_PIXEL_COUNT : MAX_PIXEL_COUNT,
         allowDownload,
       };

@@ -21,6 +21,7 @@ import { createScanService } from './scan/scanService';
 import { createSearchService } from './search/searchService';
 import { loadSettingsService } from './settings/settingsService';
 import { openDatabase, toIndexOpenError } from './storage/openDatabase';
+import { upgradeSearchIndex } from './storage/upgradeSearchIndex';
 import { startSystemSearchSync } from './system-search/systemSearchSync';
 
 async function composeServices(
@@ -37,6 +38,7 @@ async function composeServices(
     createUuid: () => platform.createUuid(),
   };
 
+  await upgradeSearchIndex(database);
   const settings = await loadSettingsService({ ...common, deviceLanguages });
   const settingsStore = settings.store;
   const libraryStore = await loadLibraryStore(database, adapters.library);

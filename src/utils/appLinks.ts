@@ -1,6 +1,6 @@
 import type { LaunchRequest } from '@/types/system';
 
-export type AppLink = Extract<LaunchRequest, { type: 'search' | 'photo' }>;
+type AppLink = Extract<LaunchRequest, { type: 'search' | 'photo' }>;
 
 const APP_LINK_PATTERN = /^wordlight:\/{2,3}(search|photo)(?:\/([^?#]*))?(?:\?([^#]*))?(?:#.*)?$/i;
 

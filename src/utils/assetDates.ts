@@ -1,14 +1,18 @@
+import { isValid } from 'date-fns';
+import { maxTime } from 'date-fns/constants';
+
 import type { EpochMs } from '@/types/common';
 import type { PhotoAsset } from '@/types/photoLibrary';
 
 /** The date of a photo that has neither a creation nor a modification time. */
 export const UNKNOWN_DATE: EpochMs = 0;
 
-/** The range of a JavaScript `Date`. */
-const MAX_TIME: EpochMs = 8.64e15;
+export function isKnownDate(time: EpochMs): boolean {
+  return time !== UNKNOWN_DATE && isValid(time);
+}
 
 function toValidTime(time: EpochMs | null): EpochMs {
-  return time !== null && Math.abs(time) <= MAX_TIME ? Math.round(time) : UNKNOWN_DATE;
+  return time !== null && Math.abs(time) <= maxTime ? Math.round(time) : UNKNOWN_DATE;
 }
 
 export function getCreationTime(asset: PhotoAsset): EpochMs {

@@ -1,10 +1,10 @@
-import { format, formatDistanceStrict, isValid } from 'date-fns';
+import { format, formatDistanceStrict } from 'date-fns';
+import { millisecondsInMinute } from 'date-fns/constants';
 
 import type { Coordinates, EpochMs } from '@/types/common';
 
-import { UNKNOWN_DATE } from './assetDates';
+import { isKnownDate } from './assetDates';
 
-const MINUTE_MS = 60_000;
 const NUMBER_FORMAT = new Intl.NumberFormat('en-US');
 
 export function formatNumber(value: number): string {
@@ -17,7 +17,7 @@ export function formatCount(count: number, noun: string): string {
 }
 
 function formatPhotoDate(createdAt: EpochMs, pattern: string): string {
-  return createdAt !== UNKNOWN_DATE && isValid(createdAt) ? format(createdAt, pattern) : 'No date';
+  return isKnownDate(createdAt) ? format(createdAt, pattern) : 'No date';
 }
 
 export function formatMonth(createdAt: EpochMs): string {
@@ -29,7 +29,7 @@ export function formatDateTime(createdAt: EpochMs): string {
 }
 
 export function formatRemainingTime(remainingMs: number): string {
-  if (remainingMs < MINUTE_MS) return 'less than a minute left';
+  if (remainingMs < millisecondsInMinute) return 'less than a minute left';
   return `about ${formatDistanceStrict(0, remainingMs)} left`;
 }
 

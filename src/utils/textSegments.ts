@@ -1,7 +1,7 @@
 import type { TextRange } from '@/types/common';
 import type { Snippet } from '@/types/search';
 
-export type TextSegment = { text: string; isHighlighted: boolean };
+type TextSegment = { text: string; isHighlighted: boolean };
 
 /** `highlights` must be sorted and disjoint. */
 export function splitIntoSegments(text: string, highlights: TextRange[]): TextSegment[] {

@@ -2,14 +2,14 @@ import type { IndexStorageModule } from '@modules/index-storage';
 
 import type { DatabaseConnection, SqlValue } from '@/types/database';
 
-export type BackgroundTask = Pick<IndexStorageModule, 'beginBackgroundTask' | 'endBackgroundTask'>;
+type BackgroundTask = Pick<IndexStorageModule, 'beginBackgroundTask' | 'endBackgroundTask'>;
 
 // A statement that returns rows can also write: a RETURNING clause or a checkpoint, for example.
 const WRITE_KEYWORD_PATTERN = /\b(INSERT|UPDATE|DELETE|REPLACE|PRAGMA)\b/i;
 
 /**
  * Holds `backgroundTask` during each write, and from the start of a transaction to its end. iOS
- * kills a process that is suspended while it holds a write lock in an app group (0xdead10cc).
+ * terminates a process that is suspended with a write lock in an app group (0xdead10cc).
  * Outside a transaction, calls must not overlap.
  */
 export function guardAgainstSuspension(

@@ -1,5 +1,6 @@
 import type { Coordinates } from '@/types/common';
 import type { PhotoAsset } from '@/types/photoLibrary';
+import { areCoordinatesInRange } from '@/utils/coordinates';
 import type { NativePhoto } from '@modules/photo-library';
 
 /**
@@ -23,7 +24,6 @@ export function toPhotoAsset(photo: NativePhoto): PhotoAsset {
 }
 
 /** A camera without a GPS fix writes 0, 0, and tags that Android redacted read as NaN. */
-export function isValidLocation({ latitude, longitude }: Coordinates): boolean {
-  const isInRange = Math.abs(latitude) <= 90 && Math.abs(longitude) <= 180;
-  return isInRange && (latitude !== 0 || longitude !== 0);
+export function isValidLocation(location: Coordinates): boolean {
+  return areCoordinatesInRange(location) && (location.latitude !== 0 || location.longitude !== 0);
 }

@@ -12,13 +12,9 @@ import type { Database } from '@/types/database';
 import type { ResultAction } from '@/types/entities';
 import type { AlbumTarget, AssetWriteResult, LibraryWriter } from '@/types/libraryWriter';
 import type { PhotoLibrary } from '@/types/photoLibrary';
+import { normalizeLabel } from '@/utils/labels';
 
-import {
-  findTitleConflict,
-  normalizeLabel,
-  validateAlbumTitle,
-  validateKeyword,
-} from './resultLabels';
+import { findTitleConflict, validateAlbumTitle, validateKeyword } from './resultLabels';
 
 type Dependencies = {
   database: Database;

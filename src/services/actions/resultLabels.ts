@@ -7,26 +7,18 @@ import {
 import type { AlbumConflict } from '@/types/actions';
 import type { LibraryCapabilities } from '@/types/libraryWriter';
 import type { PhotoAlbum } from '@/types/photoLibrary';
+import { foldLabel, normalizeLabel } from '@/utils/labels';
 
 type AlbumStorage = LibraryCapabilities['albums'];
 
-export const MAX_KEYWORD_LENGTH = 64;
-export const MAX_ALBUM_TITLE_LENGTH = 200;
+const MAX_KEYWORD_LENGTH = 64;
+const MAX_ALBUM_TITLE_LENGTH = 200;
 
 /** The longest emoji has 15 code units. Only stacked combining marks exceed this. */
 const MAX_CODE_UNITS_PER_GRAPHEME = 16;
 
-/**
- * Characters that XML forbids, and invisible ones that come along with pasted text. ZWJ and ZWNJ
- * are not listed, because emoji and Persian spelling depend on them.
- */
-const IGNORED_CHARACTERS =
-  /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF\uFFFE\uFFFF\p{Cs}]|(?!\s)\p{Cc}/gu;
-
-/** Returns the form in which a keyword or album title is validated, compared and stored. */
-export function normalizeLabel(label: string): string {
-  return label.replace(IGNORED_CHARACTERS, '').replace(/\s+/g, ' ').trim().normalize('NFC');
-}
+/** Joiners, variation selectors and the Braille and Hangul blanks display as nothing. */
+const BLANK_LABEL = /^[\s\p{Cf}\p{Mn}\u2800\u3164]*$/u;
 
 function exceedsLength(label: string, maxGraphemeCount: number): boolean {
   return (
@@ -37,7 +29,7 @@ function exceedsLength(label: string, maxGraphemeCount: number): boolean {
 
 export function validateKeyword(label: string): string | null {
   const keyword = normalizeLabel(label);
-  if (keyword === '') return 'Enter a keyword.';
+  if (BLANK_LABEL.test(keyword)) return 'Enter a keyword.';
   if (exceedsLength(keyword, MAX_KEYWORD_LENGTH)) {
     return `Use ${MAX_KEYWORD_LENGTH} characters or fewer.`;
   }
@@ -46,7 +38,7 @@ export function validateKeyword(label: string): string | null {
 
 export function validateAlbumTitle(title: string, storage: AlbumStorage): string | null {
   const normalizedTitle = normalizeLabel(title);
-  if (normalizedTitle === '') return 'Enter an album name.';
+  if (BLANK_LABEL.test(normalizedTitle)) return 'Enter an album name.';
   if (exceedsLength(normalizedTitle, MAX_ALBUM_TITLE_LENGTH)) {
     return `Use ${MAX_ALBUM_TITLE_LENGTH} characters or fewer.`;
   }
@@ -65,9 +57,9 @@ function appendTitleSuffix(title: string, suffix: number, storage: AlbumStorage)
   return buildTitle();
 }
 
-/** Titles conflict if they differ only in case or, for copies, map to the same directory. */
+/** Titles conflict if they fold to the same label or, for copies, to the same directory name. */
 function getComparisonKey(title: string, storage: AlbumStorage): string {
-  const key = normalizeLabel(title).toLowerCase();
+  const key = foldLabel(title);
   return storage === 'copies' ? toAlbumDirectoryName(key) : key;
 }
 

@@ -1,14 +1,15 @@
-import { format, isValid } from 'date-fns';
+import { format } from 'date-fns';
 
 import type { TextActionService } from '@/types/actions';
 import type { EpochMs } from '@/types/common';
 import type { SystemHandoffs } from '@/types/system';
+import { isKnownDate } from '@/utils/assetDates';
 
 import { buildCoordinatesUrl, buildDetectedItemUrl } from './textActionUrls';
 
 /** Holds no recognised text, because the system logs file names and other apps display them. */
 function buildDocumentFileName(photoCreatedAt: EpochMs): string {
-  return isValid(photoCreatedAt)
+  return isKnownDate(photoCreatedAt)
     ? `Photo text ${format(photoCreatedAt, "yyyy-MM-dd 'at' HH.mm")}.txt`
     : 'Photo text.txt';
 }

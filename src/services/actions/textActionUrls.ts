@@ -4,6 +4,7 @@ import { sanitizeText } from '@/services/recognition/sanitizeLines';
 import type { Coordinates } from '@/types/common';
 import type { SystemHandoffs } from '@/types/system';
 import type { Detection } from '@/types/textRecognizer';
+import { areCoordinatesInRange } from '@/utils/coordinates';
 
 type MapsUrlFormat = SystemHandoffs['mapsUrlFormat'];
 
@@ -42,12 +43,11 @@ export function buildDetectedItemUrl(
 
 /** Returns null if the coordinates are out of range. */
 export function buildCoordinatesUrl(
-  { latitude, longitude }: Coordinates,
+  coordinates: Coordinates,
   format: MapsUrlFormat,
 ): string | null {
-  const isInRange = Math.abs(latitude) <= 90 && Math.abs(longitude) <= 180;
-  if (!isInRange) return null;
-  const position = [latitude, longitude]
+  if (!areCoordinatesInRange(coordinates)) return null;
+  const position = [coordinates.latitude, coordinates.longitude]
     .map((degrees) => Number(degrees.toFixed(COORDINATE_DECIMALS)))
     .join(',');
   return format === 'apple'

@@ -1,6 +1,6 @@
 import { groupBy, once, uniq, uniqBy } from 'es-toolkit';
 
-import { isWholeLibraryAccessible } from '@/services/library/librarySnapshot';
+import { isWholeLibraryAccessible } from '@/services/library/libraryAccess';
 import { decorateLibrary, transformPages } from '@/services/library-writes/libraryDecorator';
 import {
   findCopiesById,
@@ -18,7 +18,7 @@ function indexById(photos: PhotoAsset[]): PhotosById {
   return new Map(photos.map((photo) => [photo.id, photo]));
 }
 
-/** False if the copy is gone or was edited, or if MediaStore reassigned its id in a rebuild. */
+/** False if the copy is missing or edited, or if MediaStore reassigned its id in a rebuild. */
 function isCopyUnchanged(copy: AlbumCopy, photosById: PhotosById): boolean {
   const photo = photosById.get(copy.copyId);
   if (!photo) return false;

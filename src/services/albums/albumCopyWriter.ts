@@ -1,6 +1,7 @@
 import { noop } from 'es-toolkit';
 
-import { isWholeLibraryAccessible, listAssets } from '@/services/library/librarySnapshot';
+import { isWholeLibraryAccessible } from '@/services/library/libraryAccess';
+import { listAssets } from '@/services/library/librarySnapshot';
 import { getPhotoOrThrow } from '@/services/library-writes/getPhotoOrThrow';
 import {
   catchWriteError,

@@ -1,5 +1,5 @@
 import type { IndexWriter } from '@/services/library/indexWriter';
-import { getAssetsById, getCoordinates } from '@/services/library/libraryAccess';
+import { findAccessibleAsset, getCoordinates } from '@/services/library/libraryAccess';
 import type { PhotoResult } from '@/services/library/photoResult';
 import type { PhotoLibrary } from '@/types/photoLibrary';
 import type { PhotoText } from '@/types/textRecognizer';
@@ -14,7 +14,7 @@ export async function saveProvisionalText(
   eraseSignal: AbortSignal,
 ): Promise<void> {
   if (photoText.text === '') return;
-  const asset = (await getAssetsById(library, [assetId])).get(assetId);
+  const asset = await findAccessibleAsset(library, assetId);
   if (!asset) return;
 
   const result: PhotoResult = {

@@ -1,4 +1,4 @@
-import { isWholeLibraryAccessible } from '@/services/library/librarySnapshot';
+import { isWholeLibraryAccessible } from '@/services/library/libraryAccess';
 import { getPhotoOrThrow } from '@/services/library-writes/getPhotoOrThrow';
 import { LibraryWriteError } from '@/services/library-writes/writeFailReasons';
 import {

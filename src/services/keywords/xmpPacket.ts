@@ -2,6 +2,7 @@ import { XMLSerializer, type Document, type Element } from '@xmldom/xmldom';
 import { isEqual } from 'es-toolkit';
 
 import { LibraryWriteError, type WriteErrorCode } from '@/services/library-writes/writeFailReasons';
+import { foldLabel } from '@/utils/labels';
 
 import { encodeUtf8 } from './bytes';
 import { appendMarkup, parseXmlWithOffsets } from './xmlSource';
@@ -118,17 +119,13 @@ function insertKeyword(packet: ParsedPacket, label: string): string {
   return appendMarkup(source, rdfRoot, serializer.serializeToString(description));
 }
 
-function getComparisonKey(keyword: string): string {
-  return keyword.trim().normalize('NFC').toLowerCase();
-}
-
 /**
  * Appends `label` to dc:subject. A null `packet` starts a new one. Returns null if the packet
- * already has the keyword, in any letter case.
+ * already has a keyword that folds to the same label.
  */
 export function addKeywordToPacket(packet: Uint8Array | null, label: string): Uint8Array | null {
   const parsedPacket = parsePacket(packet ?? EMPTY_PACKET);
-  if (parsedPacket.keywords.map(getComparisonKey).includes(getComparisonKey(label))) return null;
+  if (parsedPacket.keywords.map(foldLabel).includes(foldLabel(label))) return null;
   assertPropertiesAreSupported(parsedPacket.descriptions);
 
   const updatedPacket = encodeUtf8(insertKeyword(parsedPacket, label));

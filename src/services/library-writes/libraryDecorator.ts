@@ -1,6 +1,6 @@
 import type { PhotoAsset, PhotoLibrary, PhotoPageReader } from '@/types/photoLibrary';
 
-export type PhotoTransform = (photos: PhotoAsset[]) => Promise<PhotoAsset[]>;
+type PhotoTransform = (photos: PhotoAsset[]) => Promise<PhotoAsset[]>;
 
 export function transformPages(
   reader: PhotoPageReader,

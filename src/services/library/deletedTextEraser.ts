@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { noop } from 'es-toolkit';
 
+import { clearErasureRequests, countErasureRequests } from '@/services/storage/erasureRequests';
 import {
   continueFullTextMerge,
   startFullTextMerge,
@@ -29,7 +30,6 @@ export function createDeletedTextEraser(
   handoffs: SystemHandoffs,
 ): DeletedTextEraser {
   const mutex = new Mutex();
-  let isMergeRequired = false;
   let isInBackground = false;
 
   async function finishMerge(): Promise<void> {
@@ -37,14 +37,16 @@ export function createDeletedTextEraser(
   }
 
   async function eraseFromIndex(): Promise<void> {
+    const requestCount = await countErasureRequests(database);
+    if (requestCount === 0) return;
     // A merge in progress may already have copied the deleted words, so a new one must follow it.
     await finishMerge();
-    if (isMergeRequired && !isInBackground) {
-      await startFullTextMerge(database);
-      isMergeRequired = false;
-      await finishMerge();
-    }
-    if (!isInBackground) await truncateWriteAheadLog(database);
+    if (isInBackground) return;
+    await startFullTextMerge(database);
+    await finishMerge();
+    if (isInBackground) return;
+    await truncateWriteAheadLog(database);
+    await clearErasureRequests(database, requestCount);
   }
 
   function finishErasure(): Promise<void> {
@@ -53,7 +55,6 @@ export function createDeletedTextEraser(
 
   return {
     handleTextDeletion() {
-      isMergeRequired = true;
       void finishErasure();
       handoffs.deleteTextDocument().catch(noop);
     },

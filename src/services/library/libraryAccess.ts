@@ -20,6 +20,10 @@ export function assertAccessGranted(access: LibraryAccess): void {
   if (!isAccessGranted(access)) throw new NoAccessError(access);
 }
 
+export async function isWholeLibraryAccessible(library: PhotoLibrary): Promise<boolean> {
+  return (await library.getAccess()) === 'full' && !(await library.hasUnmountedStorage());
+}
+
 /** Those of `assetIds` that are accessible now, keyed by id. */
 export async function getAssetsById(
   library: PhotoLibrary,
@@ -29,6 +33,13 @@ export async function getAssetsById(
   if (assetIds.length === 0 || !isAccessGranted(await library.getAccess())) return new Map();
   const assets = await library.getPhotos(assetIds);
   return new Map(assets.map((asset) => [asset.id, asset]));
+}
+
+export async function findAccessibleAsset(
+  library: PhotoLibrary,
+  assetId: string,
+): Promise<PhotoAsset | undefined> {
+  return (await getAssetsById(library, [assetId])).get(assetId);
 }
 
 /** Resolves to `fallback` if the library refuses the location or does not answer. */

@@ -1,4 +1,4 @@
-import type { PhotoGroup } from '@/services/storage/storedCounts';
+import type { StatusGroup } from '@/services/storage/storedCounts';
 import type { LibraryCounts } from '@/types/library';
 
 /** The counts of a library of `total` photos and an empty index. */
@@ -9,12 +9,12 @@ export function createUnscannedCounts(total: number): LibraryCounts {
 /** The counts after the index gained the `added` rows and lost the `removed` ones. */
 export function adjustCounts(
   counts: LibraryCounts,
-  added: PhotoGroup[],
-  removed: PhotoGroup[] = [],
+  added: StatusGroup[],
+  removed: StatusGroup[] = [],
 ): LibraryCounts {
   const adjusted = { ...counts };
 
-  function countGroup(group: PhotoGroup, sign: 1 | -1): void {
+  function countGroup(group: StatusGroup, sign: 1 | -1): void {
     if (group.isHidden) return;
     const increment = sign * (group.photoCount ?? 1);
     adjusted[group.status === 'failed' ? 'failed' : 'scanned'] += increment;

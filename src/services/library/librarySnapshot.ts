@@ -1,8 +1,8 @@
-import type { PhotoState } from '@/services/storage/indexEntries';
+import type { IndexState } from '@/services/storage/indexEntries';
 import type { LibraryAccess, PhotoAsset, PhotoLibrary } from '@/types/photoLibrary';
 import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 
-import { isAccessGranted } from './libraryAccess';
+import { isAccessGranted, isWholeLibraryAccessible } from './libraryAccess';
 
 export type LibraryListing = {
   access: LibraryAccess;
@@ -14,7 +14,7 @@ export type LibraryListing = {
 export type LibraryPhoto = {
   asset: PhotoAsset;
   /** Null if the photo is not in the index. */
-  state: PhotoState | null;
+  state: IndexState | null;
   /** True if the photo is not in the index and joined the library after the last scan. */
   isAdded: boolean;
 };
@@ -27,16 +27,12 @@ export type LibrarySnapshot = {
   hasBaseline: boolean;
 };
 
-export function isOutOfDate(state: PhotoState): boolean {
+export function isOutOfDate(state: IndexState): boolean {
   return state.status === 'stale' || state.isEdited;
 }
 
 export function isChangedSinceLastScan({ state, isAdded }: LibraryPhoto): boolean {
   return state ? isOutOfDate(state) : isAdded;
-}
-
-export async function isWholeLibraryAccessible(library: PhotoLibrary): Promise<boolean> {
-  return (await library.getAccess()) === 'full' && !(await library.hasUnmountedStorage());
 }
 
 /** Keyed by id, which also drops a photo that two pages repeat. */

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { readLibraryTotal, readPhotoGroups } from '@/services/storage/storedCounts';
+import { readLibraryTotal, readStatusGroups } from '@/services/storage/storedCounts';
 import type { Database } from '@/types/database';
 import type { LibraryState } from '@/types/library';
 import type { PhotoLibrary } from '@/types/photoLibrary';
@@ -15,7 +15,7 @@ export async function loadLibraryStore(
   const [access, total, groups] = await Promise.all([
     library.getAccess(),
     readLibraryTotal(database),
-    readPhotoGroups(database),
+    readStatusGroups(database),
   ]);
   return createStore<LibraryState>(() => ({
     access,

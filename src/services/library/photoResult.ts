@@ -1,5 +1,5 @@
 import type { IndexEntry } from '@/services/storage/indexEntries';
-import type { PhotoRecord } from '@/services/storage/photoWrites';
+import type { ScanRecord } from '@/services/storage/photoWrites';
 import type { Coordinates, EpochMs } from '@/types/common';
 import type { ScanFailureCode } from '@/types/entities';
 import type { PhotoAsset } from '@/types/photoLibrary';
@@ -27,7 +27,7 @@ export type PhotoResult = ReadOutcome & {
 };
 
 export type PhotoWrite = {
-  record: PhotoRecord;
+  record: ScanRecord;
   previous: IndexEntry | undefined;
   /** True if only the status of `previous` changes. Otherwise `record` replaces it. */
   keepsText: boolean;
@@ -41,7 +41,7 @@ function createRecord(
   result: PhotoResult,
   currentAsset: PhotoAsset,
   scannedAt: EpochMs,
-): PhotoRecord {
+): ScanRecord {
   const modifiedAt = getModificationTime(currentAsset);
   const isEdited = modifiedAt !== getModificationTime(result.asset);
   const hasText = hasRecognizedText(result);
@@ -62,7 +62,7 @@ function createRecord(
   };
 }
 
-function markFailed(record: PhotoRecord, failure: ScanFailure): PhotoRecord {
+function markFailed(record: ScanRecord, failure: ScanFailure): ScanRecord {
   return { ...record, ...failure, status: 'failed' };
 }
 

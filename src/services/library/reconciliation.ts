@@ -1,3 +1,4 @@
+import { addErasureRequest } from '@/services/storage/erasureRequests';
 import { forEachEntryPage, type IndexEntry } from '@/services/storage/indexEntries';
 import { deletePhotos, updateCreationTimes, updateEntries } from '@/services/storage/photoWrites';
 import { readBaseline } from '@/services/storage/scanBaseline';
@@ -5,13 +6,8 @@ import type { Database } from '@/types/database';
 import type { PhotoAsset, PhotoLibrary } from '@/types/photoLibrary';
 import { getCreationTime, getModificationTime } from '@/utils/assetDates';
 
-import { getAssetsById } from './libraryAccess';
-import {
-  isWholeLibraryAccessible,
-  type LibraryListing,
-  type LibraryPhoto,
-  type LibrarySnapshot,
-} from './librarySnapshot';
+import { getAssetsById, isWholeLibraryAccessible } from './libraryAccess';
+import type { LibraryListing, LibraryPhoto, LibrarySnapshot } from './librarySnapshot';
 
 type ReconciliationOptions = {
   database: Database;
@@ -72,13 +68,15 @@ async function correctEntries(
 
   const changed = [...deleted, ...updated];
   if (changed.length === 0) return photos;
+  const hasDeletedText = deleted.some((entry) => entry.hasText);
   await database.runTransaction(async (transaction) => {
     await deletePhotos(transaction, deleted);
+    if (hasDeletedText) await addErasureRequest(transaction);
     await updateEntries(transaction, updated);
     await updateCreationTimes(transaction, redated);
   });
   if (changed.some((entry) => entry.hasText)) onTextChange();
-  if (deleted.some((entry) => entry.hasText)) onTextDeletion();
+  if (hasDeletedText) onTextDeletion();
   return photos;
 }
 

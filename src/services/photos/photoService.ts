@@ -1,4 +1,4 @@
-import { getAssetsById, getCoordinates } from '@/services/library/libraryAccess';
+import { findAccessibleAsset, getCoordinates } from '@/services/library/libraryAccess';
 import { readFailedPhotos, readStoredScan } from '@/services/storage/photoQueries';
 import type { Coordinates } from '@/types/common';
 import type { Database } from '@/types/database';
@@ -22,7 +22,7 @@ export function createPhotoService(dependencies: Dependencies): PhotoService {
 
   return {
     async getPhotoDetail(assetId) {
-      const asset = (await getAssetsById(library, [assetId])).get(assetId);
+      const asset = await findAccessibleAsset(library, assetId);
       if (!asset) return null;
 
       const stored = await readStoredScan(database, assetId);

@@ -1,5 +1,7 @@
 import type { NormalizedBox } from '@/types/common';
 
+export const FULL_IMAGE_BOX: NormalizedBox = { x: 0, y: 0, w: 1, h: 1 };
+
 /** The length that both boxes cover on the x axis. Negative if there is a gap between them. */
 export function getOverlapWidth(first: NormalizedBox, second: NormalizedBox): number {
   return Math.min(first.x + first.w, second.x + second.w) - Math.max(first.x, second.x);

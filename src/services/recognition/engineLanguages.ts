@@ -2,7 +2,7 @@ import { partition, uniq } from 'es-toolkit';
 
 import type { RecognitionLanguage } from '@/types/textRecognizer';
 
-export type MlKitScript = 'latin' | 'chinese' | 'devanagari' | 'japanese' | 'korean';
+type MlKitScript = 'latin' | 'chinese' | 'devanagari' | 'japanese' | 'korean';
 
 /** ML Kit has no call that lists its languages. */
 const ML_KIT_LANGUAGE_NAMES: Record<string, string> = {

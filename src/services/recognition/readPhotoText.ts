@@ -19,7 +19,7 @@ export const RECOGNITION_TIMEOUT_MS = 90_000;
 /** Also covers the download of an original from iCloud on a slow connection. */
 export const DOWNLOAD_TIMEOUT_MS = 300_000;
 
-export type ReadOptions = { languages: string[]; allowDownload: boolean };
+type ReadOptions = { languages: string[]; allowDownload: boolean };
 
 /** Reads the text of one image. Pass a rejection to `describeRecognitionFailure`. */
 export async function readPhotoText(

@@ -1,6 +1,6 @@
 import { RecognitionError, type RecognitionErrorCode } from '@/types/textRecognizer';
 
-export type RecognitionFailure = { failCode: RecognitionErrorCode; failReason: string };
+type RecognitionFailure = { failCode: RecognitionErrorCode; failReason: string };
 
 const FAIL_REASONS: Record<RecognitionErrorCode, string> = {
   'cloud-only': 'This photo is only in iCloud.',

@@ -8,7 +8,7 @@ import {
   dequeueItems,
   readQueueHead,
   setCrashState,
-  type QueueItem,
+  type ScanQueueItem,
 } from '@/services/storage/scanQueue';
 import type { ScanJob } from '@/types/entities';
 import type { PhotoAsset } from '@/types/photoLibrary';
@@ -86,13 +86,13 @@ export class JobRun {
     this.committedJob = job;
   }
 
-  private async processBatch(items: QueueItem[]): Promise<void> {
+  private async processBatch(items: ScanQueueItem[]): Promise<void> {
     const { library, photoReader } = this.dependencies;
     const assetIds = items.map((item) => item.assetId);
     const assets = await getAssetsById(library, assetIds);
     if (assets.size < items.length) assertAccessGranted(await library.getAccess());
 
-    const results = new Map<QueueItem, PhotoResult>();
+    const results = new Map<ScanQueueItem, PhotoResult>();
     // The batch has its own limit, so that a rescan waits for one photo instead of all 20.
     await pLimit(photoReader.concurrency).map(items, async (item) => {
       const asset = assets.get(item.assetId);
@@ -112,7 +112,7 @@ export class JobRun {
     );
   }
 
-  private async readItem(item: QueueItem, asset: PhotoAsset): Promise<PhotoResult | null> {
+  private async readItem(item: ScanQueueItem, asset: PhotoAsset): Promise<PhotoResult | null> {
     if (item.crashState === null) return this.readAsset(asset);
     if (item.crashState === 'crashed') return createCrashResult(asset);
 
@@ -130,7 +130,7 @@ export class JobRun {
 
   // A photo that is unreadable, is only in iCloud or has failed before says nothing about the
   // engine, so it neither increments nor resets the count.
-  private trackEngineErrors(item: QueueItem, { failure }: PhotoResult): void {
+  private trackEngineErrors(item: ScanQueueItem, { failure }: PhotoResult): void {
     const isEngineError = failure?.failCode === 'engine' || failure?.failCode === 'timeout';
     if (!failure) this.consecutiveEngineErrors = 0;
     if (isEngineError && !item.hasFailedBefore) this.consecutiveEngineErrors++;
@@ -155,7 +155,7 @@ export class JobRun {
   }
 
   /** Saves the results, the queue and the job's counters in one transaction. */
-  private async commitBatch(finishedItems: QueueItem[], results: PhotoResult[]): Promise<void> {
+  private async commitBatch(finishedItems: ScanQueueItem[], results: PhotoResult[]): Promise<void> {
     if (finishedItems.length === 0) return;
     let job = this.committedJob;
     await this.dependencies.indexWriter.saveResults(results, {

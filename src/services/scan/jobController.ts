@@ -12,7 +12,7 @@ import { getPauseReason } from './pauseReason';
 import type { ScanDependencies } from './scanDependencies';
 
 /** Owns the scan state and its transitions. The caller serializes the commands. None rejects. */
-export type JobController = {
+type JobController = {
   readonly store: ReadonlyStore<ScanState>;
   isRunning(): boolean;
   /** Starts or resumes `job` and returns at once. */

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { noop } from 'es-toolkit';
 
-import { getAssetsById, isAccessGranted } from '@/services/library/libraryAccess';
+import { findAccessibleAsset, isAccessGranted } from '@/services/library/libraryAccess';
 import type { StoredJob } from '@/services/storage/scanJobs';
 import type { ScanFilter, ScanJob } from '@/types/entities';
 import type { ScanPauseReason, ScanScope, ScanService } from '@/types/scan';
@@ -15,7 +15,7 @@ import { createScopeCounter } from './scopeCounter';
 const MANUAL_RESUME_REASONS: ScanPauseReason[] = ['user', 'engine-errors'];
 
 /** `ScanService` with the methods that only other services call. */
-export type InternalScanService = ScanService & {
+type InternalScanService = ScanService & {
   handleForeground(): Promise<void>;
   handleBackground(): Promise<void>;
   /** Cancels any job and erases the index. No scan can start in between. */
@@ -105,7 +105,7 @@ export function createScanService(
 
     async rescanPhoto(assetId) {
       const eraseSignal = indexWriter.getEraseSignal();
-      const asset = (await getAssetsById(library, [assetId])).get(assetId);
+      const asset = await findAccessibleAsset(library, assetId);
       if (!asset) return { failReason: 'This photo is no longer available.' };
       const result = await photoReader.readPhoto(asset);
       await indexWriter.saveResults([result], { signal: eraseSignal });

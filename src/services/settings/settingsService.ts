@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { rebuildSearchIndex, SEARCH_INDEX_VERSION } from '@/services/search/searchIndexWriter';
+import { SEARCH_INDEX_VERSION } from '@/services/search/searchIndexWriter';
 import { readStoredSettings, saveSettings } from '@/services/storage/storedSettings';
 import type { SettingsService } from '@/types/appServices';
 import type { Database } from '@/types/database';
@@ -19,19 +19,9 @@ async function getDefaultLanguages(dependencies: Dependencies): Promise<string[]
   return selectDefaultLanguages(dependencies.deviceLanguages, supportedCodes);
 }
 
-function upgradeSearchIndex(database: Database): Promise<void> {
-  return database.runTransaction(async (transaction) => {
-    await rebuildSearchIndex(transaction);
-    await saveSettings(transaction, { searchIndexVersion: SEARCH_INDEX_VERSION });
-  });
-}
-
-/** Also rebuilds the search tables if the stored `searchIndexVersion` is not the current one. */
 export async function loadSettingsService(dependencies: Dependencies): Promise<SettingsService> {
   const { database, recognizer } = dependencies;
   const stored = await readStoredSettings(database);
-  if (stored.searchIndexVersion !== SEARCH_INDEX_VERSION) await upgradeSearchIndex(database);
-
   const settings: Settings = {
     lastScope: '',
     isCloudDownloadAllowed: false,

@@ -1,6 +1,6 @@
 import type { DatabaseConnection, SqlValue } from '@/types/database';
 
-export type DatabaseErrorCode = 'full' | 'busy' | 'corrupt' | 'schema' | 'other';
+type DatabaseErrorCode = 'full' | 'busy' | 'corrupt' | 'schema' | 'other';
 
 // Only SQLite's message text is the same everywhere. expo-sqlite exposes no result code: it
 // formats one into the message on iOS, as a raw byte on Android, and not at all for execAsync.

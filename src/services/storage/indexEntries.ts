@@ -6,7 +6,7 @@ import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 import { PAGE_SIZE } from './bulkStatements';
 
 /** What the index records about a photo, without its recognised text. */
-export type PhotoState = {
+export type IndexState = {
   assetId: string;
   createdAt: EpochMs;
   /** The modification time that the library last reported. */
@@ -20,7 +20,7 @@ export type PhotoState = {
   isEdited: boolean;
 };
 
-export type IndexEntry = PhotoState & { photoKey: number };
+export type IndexEntry = IndexState & { photoKey: number };
 
 type EntryTuple = [
   photoKey: number,

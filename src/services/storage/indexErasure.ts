@@ -2,6 +2,7 @@ import { clearSearchIndex } from '@/services/search/searchIndexWriter';
 import type { Database, SqlExecutor } from '@/types/database';
 
 import { DatabaseError } from './databaseErrors';
+import { addErasureRequest } from './erasureRequests';
 import { setSystemSearchStatus } from './systemSearchOutbox';
 
 // Child tables come first, so that no delete cascades row by row. `result_action` holds queries.
@@ -28,6 +29,7 @@ export function deleteIndexRows(database: Database): Promise<void> {
     await setSystemSearchStatus(transaction, 'unknown');
     await clearSearchIndex(transaction);
     await transaction.executeScript(DELETE_INDEX_ROWS);
+    await addErasureRequest(transaction);
   });
 }
 

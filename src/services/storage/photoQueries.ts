@@ -5,7 +5,7 @@ import type { FailedPhoto } from '@/types/library';
 
 import { FIXED_POINT_SCALE } from './photoWrites';
 
-export type StoredScan = {
+type StoredScan = {
   scan: ScannedPhoto;
   blocks: TextBlock[];
   items: DetectedItem[];

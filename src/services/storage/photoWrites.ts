@@ -4,13 +4,13 @@ import type { SqlExecutor } from '@/types/database';
 import type { PhotoText } from '@/types/textRecognizer';
 
 import { executeForRows } from './bulkStatements';
-import type { IndexEntry, PhotoState } from './indexEntries';
+import type { IndexEntry, IndexState } from './indexEntries';
 import { allocatePhotoKeys } from './photoKeyAllocation';
 
 /** Box values and confidence are stored as integer multiples of 1 / FIXED_POINT_SCALE. */
 export const FIXED_POINT_SCALE = 10_000;
 
-export type PhotoRecord = PhotoState & {
+export type ScanRecord = IndexState & {
   scannedAt: EpochMs;
   coordinates: Coordinates | null;
   failReason: string | null;
@@ -84,7 +84,7 @@ async function insertTexts(
  */
 export async function upsertPhotos(
   transaction: SqlExecutor,
-  records: PhotoRecord[],
+  records: ScanRecord[],
   createUuid: () => string,
 ): Promise<void> {
   const creationTimes = records.map((record) => record.createdAt);

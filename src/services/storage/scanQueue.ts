@@ -3,7 +3,7 @@ import type { SqlExecutor } from '@/types/database';
 import { executeForRows, executeInPages } from './bulkStatements';
 
 /** The photos per transaction, and so the most that a crash makes a scan read again. */
-export const BATCH_SIZE = 20;
+const BATCH_SIZE = 20;
 
 /**
  * - `suspect`: the app terminated during this photo's batch.
@@ -12,18 +12,18 @@ export const BATCH_SIZE = 20;
  */
 export type CrashState = 'suspect' | 'reading' | 'crashed';
 
-export type QueueItem = {
+export type ScanQueueItem = {
   position: number;
   assetId: string;
   hasFailedBefore: boolean;
   crashState: CrashState | null;
 };
 
-type QueueRow = Omit<QueueItem, 'hasFailedBefore'> & { hasFailedBefore: number };
+type QueueRow = Omit<ScanQueueItem, 'hasFailedBefore'> & { hasFailedBefore: number };
 
 export function enqueueItems(
   executor: SqlExecutor,
-  items: Pick<QueueItem, 'assetId' | 'hasFailedBefore'>[],
+  items: Pick<ScanQueueItem, 'assetId' | 'hasFailedBefore'>[],
 ): Promise<void> {
   return executeInPages(
     executor,
@@ -33,7 +33,7 @@ export function enqueueItems(
   );
 }
 
-export async function readQueueHead(executor: SqlExecutor): Promise<QueueItem[]> {
+export async function readQueueHead(executor: SqlExecutor): Promise<ScanQueueItem[]> {
   const rows = await executor.queryRows<QueueRow>(
     `SELECT position, asset_id AS assetId, has_failed_before AS hasFailedBefore,
        crash_state AS crashState
@@ -42,7 +42,7 @@ export async function readQueueHead(executor: SqlExecutor): Promise<QueueItem[]>
   return rows.map((row) => ({ ...row, hasFailedBefore: row.hasFailedBefore === 1 }));
 }
 
-export function dequeueItems(executor: SqlExecutor, items: QueueItem[]): Promise<void> {
+export function dequeueItems(executor: SqlExecutor, items: ScanQueueItem[]): Promise<void> {
   return executeForRows(
     executor,
     'DELETE FROM scan_queue WHERE position IN (SELECT value FROM json_each(?))',
@@ -52,7 +52,7 @@ export function dequeueItems(executor: SqlExecutor, items: QueueItem[]): Promise
 
 export function setCrashState(
   executor: SqlExecutor,
-  item: QueueItem,
+  item: ScanQueueItem,
   crashState: CrashState,
 ): Promise<void> {
   const sql = 'UPDATE scan_queue SET crash_state = ? WHERE position = ?';

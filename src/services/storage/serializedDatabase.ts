@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { noop } from 'es-toolkit';
 
 import type { Database, DatabaseConnection, SqlExecutor, SqlValue } from '@/types/database';
 
@@ -19,7 +20,7 @@ export function createSerializedDatabase(connection: DatabaseConnection): Databa
       return result;
     } catch (error) {
       // ROLLBACK fails if SQLite already rolled back, as it does on SQLITE_FULL.
-      await connection.executeScript('ROLLBACK').catch(() => undefined);
+      await connection.executeScript('ROLLBACK').catch(noop);
       throw error;
     }
   }

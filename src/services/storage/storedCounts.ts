@@ -1,15 +1,15 @@
 import type { SqlExecutor } from '@/types/database';
 
-import type { PhotoState } from './indexEntries';
+import type { IndexState } from './indexEntries';
 
 /** Photos that are counted alike. `photoCount` defaults to 1. */
-export type PhotoGroup = Pick<PhotoState, 'status' | 'failCode' | 'hasText' | 'isHidden'> & {
+export type StatusGroup = Pick<IndexState, 'status' | 'failCode' | 'hasText' | 'isHidden'> & {
   photoCount?: number;
 };
 
-type GroupRow = Omit<PhotoGroup, 'hasText' | 'isHidden'> & { hasText: number; isHidden: number };
+type GroupRow = Omit<StatusGroup, 'hasText' | 'isHidden'> & { hasText: number; isHidden: number };
 
-export async function readPhotoGroups(executor: SqlExecutor): Promise<PhotoGroup[]> {
+export async function readStatusGroups(executor: SqlExecutor): Promise<StatusGroup[]> {
   const rows = await executor.queryRows<GroupRow>(
     `SELECT status, fail_code AS failCode, has_text AS hasText, is_hidden AS isHidden,
        count(*) AS photoCount

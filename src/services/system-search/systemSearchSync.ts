@@ -22,7 +22,7 @@ const OUTBOX_PAGE_SIZE = 200;
 const MAX_TITLE_LENGTH = 80;
 const SYSTEM_CALL_TIMEOUT_MS = 30_000;
 
-export type SystemSearchSync = {
+type SystemSearchSync = {
   /** Empties, refills or updates the system index, as the setting and photo access require. */
   synchronizeItems(): Promise<void>;
   close(): void;

@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 
 import { createTextActionService } from '@/services/actions/textActionService';
 import type { TextActionService } from '@/types/actions';
+import { UNKNOWN_DATE } from '@/utils/assetDates';
 
 import { FakeHandoffs } from '../../../dev/fakes/FakeHandoffs';
 
@@ -27,6 +28,12 @@ describe('openDetectedItem', () => {
     ['९८७६५ ४३२१०', 'tel:9876543210'],
     ['๐๒-๑๒๓-๔๕๖๗', 'tel:021234567'],
     ['＋８１（３）１２３４ー５６７８', 'tel:+81312345678'],
+    ['0044 (0)20 7946 0958', 'tel:00442079460958'],
+    ['+44 ( 0 ) 20 7946 0958', 'tel:+442079460958'],
+    ['(+44) (0)20 7946 0958', 'tel:+442079460958'],
+    ['(0)20 7946 0958', 'tel:02079460958'],
+    ['01 23 45 67 89 poste 12', 'tel:0123456789,12'],
+    ['+1 669 555 0133,,81234567890#', 'tel:+16695550133,81234567890'],
   ])('dials %s', async (value, url) => {
     await service.openDetectedItem({ kind: 'phone', value });
 
@@ -41,6 +48,9 @@ describe('openDetectedItem', () => {
     ['192.168.1.1', 'http://192.168.1.1'],
     ['ana+bills@example.com', 'mailto:ana%2Bbills@example.com'],
     ['mailto:ana@example.com?bcc=bo@example.com', 'mailto:ana@example.com'],
+    ['www.example.com.', 'https://www.example.com'],
+    ['ana@example.com,', 'mailto:ana@example.com'],
+    ['ｗｗｗ．ｅｘａｍｐｌｅ．ｃｏｍ', 'https://www.example.com'],
   ])('opens the link %s', async (value, url) => {
     await service.openDetectedItem({ kind: 'link', value });
 
@@ -109,6 +119,7 @@ describe('shareTextDocument', () => {
   it.each([
     [new Date(2024, 2, 15, 9, 5).getTime(), 'Photo text 2024-03-15 at 09.05.txt'],
     [NaN, 'Photo text.txt'],
+    [UNKNOWN_DATE, 'Photo text.txt'],
   ])('names the document of a photo created at %d', async (createdAt, fileName) => {
     await service.shareTextDocument('Café 旅', createdAt);
 

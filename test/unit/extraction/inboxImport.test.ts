@@ -1,6 +1,6 @@
 import { beforeEach, expect, test } from 'vitest';
 
-import { layOutLines } from '../../../dev/fakes/FakeTextRecognizer';
+import { layOutLines } from '../../../dev/fakes/fakeLines';
 import { failStatements } from '../../support/faultInjection';
 import { createPhoto, getTimeDaysAgo } from '../../support/photoFixtures';
 import { TestApp } from '../../support/TestApp';

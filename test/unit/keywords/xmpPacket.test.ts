@@ -1,8 +1,9 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { normalizeLabel, validateKeyword } from '@/services/actions/resultLabels';
+import { validateKeyword } from '@/services/actions/resultLabels';
 import { addKeywordToPacket } from '@/services/keywords/xmpPacket';
+import { normalizeLabel } from '@/utils/labels';
 
 import {
   createJpegWithXmp,

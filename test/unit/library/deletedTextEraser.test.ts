@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
 import { beforeEach, expect, test } from 'vitest';
 
+import { recordStatements } from '../../support/faultInjection';
 import { createPhoto, createPhotos } from '../../support/photoFixtures';
 import { TestApp } from '../../support/TestApp';
 
@@ -19,43 +20,60 @@ beforeEach(async () => {
     ...otherPhotos,
     createPhoto('secret', { createdAt: otherPhotos[10].createdAt, lines: [SECRET_WORD] }),
   ]);
-  // Runs the merges that the scan left pending.
-  await app.services.handleForeground();
 });
 
-function deleteSecretPhoto() {
-  app.library.deletePhoto('secret');
+function deletePhoto(assetId: string) {
+  app.library.deletePhoto(assetId);
   return app.services.library.reconcileIndex();
 }
 
 test('the words of a deleted photo leave the file', async () => {
   expect(app.isTextInFile(SECRET_WORD)).toBe(true);
 
-  await deleteSecretPhoto();
+  await deletePhoto('secret');
 
   await expect.poll(() => app.isTextInFile(SECRET_WORD), POLL_OPTIONS).toBe(false);
   expect(await app.findIds('receipt')).toHaveLength(60);
 });
 
-test('the next launch finishes a merge that a crash interrupted', async () => {
-  let hasMergeStarted = false;
-  app.onDatabaseCall = (sql) => {
-    if (hasMergeStarted && sql.startsWith('BEGIN')) app.crashProcess();
-    hasMergeStarted ||= sql.includes("'merge', -1");
-  };
-  await deleteSecretPhoto();
-  await app.crashed;
-  expect(app.isTextInFile(SECRET_WORD)).toBe(true);
-  app.onDatabaseCall = () => {};
+test.each(["'merge', -1", 'wal_checkpoint'])(
+  'the next launch finishes an erasure that crashed at %s',
+  async (sqlFragment) => {
+    app.onDatabaseCall = (sql) => sql.includes(sqlFragment) && app.crashProcess();
+    await deletePhoto('secret');
+    await app.crashed;
+    const statements = recordStatements(app);
 
-  await app.launchProcess();
+    await app.launchProcess();
+
+    expect(app.isTextInFile(SECRET_WORD)).toBe(false);
+    expect(statements).toContain('PRAGMA wal_checkpoint(TRUNCATE)');
+  },
+);
+
+test('words are also erased from the single segment that an earlier erasure left', async () => {
+  await deletePhoto('p0');
+  await app.services.handleForeground();
+
+  await deletePhoto('secret');
+  await app.services.handleForeground();
 
   expect(app.isTextInFile(SECRET_WORD)).toBe(false);
 });
 
+test('a finished erasure is not repeated', async () => {
+  await deletePhoto('secret');
+  await app.services.handleForeground();
+  const statements = recordStatements(app);
+
+  await app.services.handleForeground();
+
+  expect(statements.join()).not.toContain('merge');
+});
+
 test('a deletion in the background is erased in the foreground', async () => {
   await app.services.handleBackground();
-  await deleteSecretPhoto();
+  await deletePhoto('secret');
 
   await app.services.handleForeground();
 
@@ -65,7 +83,7 @@ test('a deletion in the background is erased in the foreground', async () => {
 test('the last shared text document is deleted with a photo', async () => {
   await app.services.textActions.shareTextDocument(SECRET_WORD, 0);
 
-  await deleteSecretPhoto();
+  await deletePhoto('secret');
 
   await expect.poll(() => app.platform.handoffs.storedDocumentText, POLL_OPTIONS).toBeNull();
 });

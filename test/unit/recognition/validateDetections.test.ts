@@ -38,6 +38,21 @@ describe('phone numbers', () => {
     'Tel: [91234-5678]',
     'Order online or on [020 7946 0958]',
     'GST 002017808384 Tel [0360571377]',
+    'To order [020 7946 0958]',
+    'Phone order: [415-555-0132]',
+    'Lost card: [1-800-555-0132]',
+    'Pay your bill: [(415) 555-0132]',
+    '[07700900123]',
+    '[13800138000]',
+    'Telefoon [0201234567]',
+    'Telefonnummer: [0301234567]',
+    'Tfno. [912345678]',
+    'Portable [0612345678]',
+    'T [0360571377]',
+    'ＴＥＬ：[0312345678]',
+    '℡[0312345678]',
+    'फ़ोन [9876543210]',
+    'Tel [0664/123/4567]',
   ])('accepts %j', (markedText) => {
     expect(listValidValues('phone', markedText)).toHaveLength(1);
   });
@@ -72,6 +87,11 @@ describe('phone numbers', () => {
     '[44300]',
     '[020 7946\n0958]',
     'Dial [*21*5550132#]',
+    'Invoice No：[0123-456789]',
+    'Order [13800138000]',
+    'Photo order [112-4455-9981]',
+    '[3782 822463 10005]',
+    '[2018/123/4567]',
   ])('rejects %j', (markedText) => {
     expect(listValidValues('phone', markedText)).toEqual([]);
   });
@@ -116,6 +136,7 @@ describe('links', () => {
     'https://',
     '24.00',
     'e.g',
+    '999.1.1.1',
   ])('rejects %s', (link) => {
     expect(listValidValues('link', `[${link}]`)).toEqual([]);
   });

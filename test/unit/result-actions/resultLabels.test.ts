@@ -2,10 +2,10 @@ import { describe, expect, test } from 'vitest';
 
 import {
   findTitleConflict,
-  normalizeLabel,
   validateAlbumTitle,
   validateKeyword,
 } from '@/services/actions/resultLabels';
+import { normalizeLabel } from '@/utils/labels';
 
 const FAMILY_EMOJI = '👨\u200D👩\u200D👧\u200D👦';
 
@@ -27,9 +27,12 @@ test.each([
 describe('validateKeyword', () => {
   const GRAPHEMES = ['a', '旅', 'e\u0301', '🇩🇪', FAMILY_EMOJI, 'कि'];
 
-  test.each(['', '  ', '\u200B'])('rejects the blank label %j', (label) => {
-    expect(validateKeyword(label)).toBe('Enter a keyword.');
-  });
+  test.each(['', '  ', '\u200B', '\u200D', '\uFE0F', '\u3164'])(
+    'rejects the blank label %j',
+    (label) => {
+      expect(validateKeyword(label)).toBe('Enter a keyword.');
+    },
+  );
 
   test.each(GRAPHEMES)('accepts 64 repetitions of %s', (grapheme) => {
     expect(validateKeyword(` ${grapheme.repeat(64)} `)).toBeNull();
@@ -72,6 +75,16 @@ describe('findTitleConflict', () => {
     const conflict = findTitleConflict(' café', createAlbums('CAFE\u0301'), 'references');
 
     expect(conflict?.existingAlbum.title).toBe('CAFE\u0301');
+  });
+
+  test.each([
+    ['Mum’s', "Mum's"],
+    ['❤\uFE0F', '❤'],
+    ['２０２６', '2026'],
+  ])('treats %s as the title %s', (title, existingTitle) => {
+    const conflict = findTitleConflict(title, createAlbums(existingTitle), 'references');
+
+    expect(conflict?.existingAlbum.title).toBe(existingTitle);
   });
 
   test('prefers the album whose title matches exactly', () => {

@@ -93,7 +93,8 @@ describe('the index file', () => {
   });
 
   it('supports a scan and a search within one year', async () => {
-    const { file } = await openDeviceDatabase();
+    const { file, database } = await openDeviceDatabase();
+    await database.close();
     const photos = [2024, 2025, 2026].map((year) =>
       createPhoto(`from-${year}`, { createdAt: Date.UTC(year, 5) }),
     );

@@ -1,15 +1,17 @@
 const DOMAIN = '(?:[\\p{L}\\p{M}\\p{N}_-]+\\.)+\\p{L}[\\p{L}\\p{M}\\p{N}-]+';
-const IPV4_ADDRESS = '\\d{1,3}(?:\\.\\d{1,3}){3}';
+const OCTET = '(?:25[0-5]|2[0-4]\\d|1?\\d?\\d)';
+export const IPV4_ADDRESS = `${OCTET}(?:\\.${OCTET}){3}`;
 // No user info: "https://bank.example@evil.example" would hide its real host.
 const WEB_LINK = new RegExp(
-  `^(?:(https?)://)?((?:${DOMAIN}|${IPV4_ADDRESS})(?::\\d{1,5})?)([/?#].*)?$`,
+  `^(?:(https?)://)?((?:${DOMAIN}|${IPV4_ADDRESS})(?::\\d{1,5})?)(?:([/?#].*)|[.,])?$`,
   'iu',
 );
 const EMAIL_LINK = new RegExp(
-  `^(?:mailto:)?([\\p{L}\\p{N}._%+'&=-]+)@(${DOMAIN})(?:\\?.*)?$`,
+  `^(?:mailto:)?([\\p{L}\\p{N}._%+'&=-]+)@(${DOMAIN})(?:\\?.*|[.,])?$`,
   'iu',
 );
 const IPV4_HOST = new RegExp(`^${IPV4_ADDRESS}(?::|$)`);
+const FULL_WIDTH_DOT = '\uff0e';
 
 /** A printed IP address is usually a router's, which has no valid certificate. */
 function getDefaultScheme(host: string): string {
@@ -26,12 +28,14 @@ function encodeUrlPart(text: string): string {
  * else. Header fields of a mailto link are dropped.
  */
 export function buildLinkUrl(link: string): string | null {
-  const webMatch = WEB_LINK.exec(link);
+  // NFKC could change a path, so it applies only to a link that is printed in full-width forms.
+  const normalizedLink = link.includes(FULL_WIDTH_DOT) ? link.normalize('NFKC') : link;
+  const webMatch = WEB_LINK.exec(normalizedLink);
   if (webMatch) {
     const [, scheme, host, path = ''] = webMatch;
     return encodeUrlPart(`${scheme ?? getDefaultScheme(host)}://${host}`.toLowerCase() + path);
   }
-  const emailMatch = EMAIL_LINK.exec(link);
+  const emailMatch = EMAIL_LINK.exec(normalizedLink);
   if (emailMatch) {
     const [, localPart, domain] = emailMatch;
     return `mailto:${encodeURIComponent(localPart)}@${encodeURIComponent(domain.toLowerCase())}`;

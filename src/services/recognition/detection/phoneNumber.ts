@@ -13,8 +13,12 @@ const ZERO_CODE_POINTS = [
 const NON_ASCII_CHARACTERS = /[^ -~]/g;
 // Recognizers often read a hyphen in Japanese text as the long vowel mark U+30FC.
 const DASHES = /[\u2010-\u2015\u2212\u30fc]/g;
-const DIRECTION_MARKS = /[\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
-const EXTENSION = /(?:;ext=|extension|extn?|x|内線|转|[;#])[.: ]*(\d{1,6})\)?$/i;
+const FORMAT_CHARACTERS = /\p{Cf}/gu;
+const EXTENSION = /(?:;ext=|extension|extn?|x|poste|内線|转|[;#])[.: ]*(\d{1,6})\)?$/i;
+/** The one-tap form of a meeting invitation: "+1 669 555 0133,,81234567890#". */
+const CONFERENCE_CODE = /,{2,}(\d{1,12})#?$/;
+/** The trunk prefix in "+44 (0)20" or "0044 (0)20" is not dialled after a country code. */
+const TRUNK_PREFIX = /^(\(?(?:\+|00) ?\(?\d{1,3}\)?[ .-]*)\( ?0 ?\)/;
 const DIGITS_AND_SEPARATORS = /^\(?\+?[\d ()./·•-]+,? ?\(?$/;
 
 function toAsciiDigit(character: string): string {
@@ -27,7 +31,7 @@ function toAsciiDigit(character: string): string {
 export function normalizePhoneText(text: string): string {
   return text
     .normalize('NFKC')
-    .replace(DIRECTION_MARKS, '')
+    .replace(FORMAT_CHARACTERS, '')
     .replace(DASHES, '-')
     .replace(NON_ASCII_CHARACTERS, toAsciiDigit)
     .trim();
@@ -36,13 +40,12 @@ export function normalizePhoneText(text: string): string {
 /** Returns null if `text` cannot be dialled. Service codes with "*" or "#" are rejected. */
 export function parsePhoneNumber(text: string): PhoneNumber | null {
   const normalizedText = normalizePhoneText(text);
-  const extensionMatch = EXTENSION.exec(normalizedText);
+  const extensionMatch = EXTENSION.exec(normalizedText) ?? CONFERENCE_CODE.exec(normalizedText);
   const numberText = normalizedText.slice(0, extensionMatch?.index);
   if (!DIGITS_AND_SEPARATORS.test(numberText)) return null;
 
   const isInternational = numberText.includes('+');
-  // The trunk prefix in "+44 (0)20" is not dialled after a country code.
-  const digits = (isInternational ? numberText.replace('(0)', '') : numberText).replace(/\D/g, '');
+  const digits = numberText.replace(TRUNK_PREFIX, '$1').replace(/\D/g, '');
   if (digits.length < MIN_DIGIT_COUNT || digits.length > MAX_DIGIT_COUNT) return null;
   return {
     number: isInternational ? `+${digits}` : digits,

@@ -5,7 +5,7 @@ import type { PhotoAsset } from '@/types/photoLibrary';
 export type PhotoDates = Pick<PhotoAsset, 'createdAt' | 'modifiedAt'>;
 
 /** `fileModifiedAt` is null while the write is pending. */
-export type KeywordWrite = PhotoDates & { assetId: string; fileModifiedAt: EpochMs | null };
+type KeywordWrite = PhotoDates & { assetId: string; fileModifiedAt: EpochMs | null };
 
 function insertKeywordWrite(executor: SqlExecutor, write: KeywordWrite): Promise<void> {
   return executor.execute(

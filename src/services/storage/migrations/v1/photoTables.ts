@@ -84,6 +84,6 @@ export const PHOTO_TABLES = `
   CREATE TABLE library_state (has_baseline INTEGER NOT NULL, photo_count INTEGER NOT NULL);
   INSERT INTO library_state VALUES (0, 0);
 
-  -- One row per field of Settings, with the value as JSON.
+  -- One row per field of Settings, with the value as JSON, and one for erasureRequests.ts.
   CREATE TABLE setting (name TEXT PRIMARY KEY, value TEXT NOT NULL) WITHOUT ROWID;
 `;
