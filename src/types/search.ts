@@ -30,7 +30,7 @@ export interface SearchService {
     matches: HitList,
     signal?: AbortSignal,
   ): Promise<HitList>;
-  /** The quoted form of `query`, when some photo contains it with its operators. */
+  /** A form of `query` without operators, usually the quoted one, if some photo matches it. */
   findOfferedQuery(query: string): Promise<string | null>;
   /** The years that have a match for `query`, newest first. */
   listYears(query: string): Promise<number[]>;

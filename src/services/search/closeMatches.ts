@@ -23,6 +23,7 @@ const RARE_READING_RATIO = 0.1;
 type CloseSearch = {
   terms: Term[];
   period: SearchPeriod;
+  matchIds: ReadonlySet<string>;
   /** What the matches leave of the result limit. */
   limit: number;
   signal: AbortSignal | undefined;
@@ -64,7 +65,7 @@ function selectCheapestHits(hits: CloseHit[]): CloseHit[] {
 /** The matches and the close matches together, in no set order. */
 async function listShownHits(
   context: SearchContext,
-  { terms, period, limit, signal }: CloseSearch,
+  { terms, period, matchIds, limit, signal }: CloseSearch,
 ): Promise<SearchHit[]> {
   // What the word index finds needs no confirmation against the text.
   const wordHits = await listAccessibleHits(
@@ -73,9 +74,11 @@ async function listShownHits(
     period,
     RESULT_LIMIT + 1,
   );
+  // If these alone overfill the list, no older photo can be shown.
+  const firstOverflowHit = wordHits.filter(({ assetId }) => !matchIds.has(assetId)).at(limit);
   const scanner = new CandidateScanner(context, {
     matchText: createQueryMatcher(terms, wordHits.length > 0 ? Grade.IfRare : Grade.Fallback),
-    period: { ...period, maxKey: wordHits[RESULT_LIMIT]?.photoKey ?? period.maxKey },
+    period: { ...period, maxKey: firstOverflowHit?.photoKey ?? period.maxKey },
     skippedKeys: wordHits
       .map(({ photoKey }) => photoKey)
       .concat(await readExcludedKeys(context, terms)),
@@ -109,8 +112,9 @@ export async function findCloseMatches(
     return createHitList([], limit);
   }
 
-  const hits = await listShownHits(context, { terms, period: getYearPeriod(year), limit, signal });
   const matchIds = new Set(matches.hits.map(({ assetId }) => assetId));
+  const period = getYearPeriod(year);
+  const hits = await listShownHits(context, { terms, period, matchIds, limit, signal });
   return createHitList(
     signal?.aborted ? [] : hits.filter(({ assetId }) => !matchIds.has(assetId)),
     limit,

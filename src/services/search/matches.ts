@@ -10,6 +10,8 @@ import type { KeyedHit } from './searchIndexReader';
 import { ALL_TIME, createPeriod, getYearPeriod, type SearchPeriod } from './searchPeriod';
 import { foldText } from './text/foldText';
 
+const PHONE_NUMBER = /^\+?(?:[ ().-]*\d){7,}$/;
+
 function listMatches(
   context: SearchContext,
   terms: Term[],
@@ -38,15 +40,26 @@ export async function findMatches(
   return { ...createHitList(hits, RESULT_LIMIT), hint };
 }
 
+/** Forms of `query` in which its operators are text, best first. */
+function listLiteralForms(query: string): string[] {
+  const quotedQuery = `"${query.trim()}"`;
+  const [term] = parseQuery(quotedQuery).terms;
+  const foldedQuery = foldText(query).trim();
+  if (!term || term.gapOperators.join('') === '' || foldedQuery.includes('"')) return [];
+  // People type 202-555-0142 for a number that is printed as (202) 555-0142 or 2025550142.
+  return PHONE_NUMBER.test(foldedQuery)
+    ? [quotedQuery, term.words.join(' '), term.words.join('')]
+    : [quotedQuery];
+}
+
 export async function findOfferedQuery(
   context: SearchContext,
   query: string,
 ): Promise<string | null> {
-  const quotedQuery = `"${query.trim()}"`;
-  const { terms } = parseQuery(quotedQuery);
-  const hasOperator = terms.some(({ gapOperators }) => gapOperators.join('') !== '');
-  if (!hasOperator || foldText(query).includes('"')) return null;
-  return (await hasMatch(context, terms, ALL_TIME)) ? quotedQuery : null;
+  for (const literalForm of listLiteralForms(query)) {
+    if (await hasMatch(context, parseQuery(literalForm).terms, ALL_TIME)) return literalForm;
+  }
+  return null;
 }
 
 /** Reads one match per year, then skips to the keys of the years before it. */

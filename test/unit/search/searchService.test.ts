@@ -109,13 +109,16 @@ describe('the offered query', () => {
     [' wi-fi ', '"wi-fi"'],
     ['555–0100', '"555–0100"'],
     ['+1 555-0100', '"+1 555-0100"'],
+    ['202-555-0142', '202 555 0142'],
+    ['410-555-0117', '4105550117'],
+    ['202-555-0143', null],
     ['"wi-fi"', null],
     ['wi+fi', null],
     ['wi fi', null],
     ['guest-wi', null],
     ['-', null],
   ])('for %j is %j', async (query, expected) => {
-    const app = await scanTexts(['Guest Wi-Fi\n+1 555-0100']);
+    const app = await scanTexts(['Guest Wi-Fi\n+1 555-0100\n(202) 555-0142\n4105550117']);
 
     expect(await app.services.search.findOfferedQuery(query)).toBe(expected);
   });

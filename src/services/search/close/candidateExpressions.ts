@@ -47,7 +47,10 @@ function compilePhrase(phrase: Phrase): string {
 function compileTerm(term: Term): string {
   if (term.parts.length === 1) return compilePhrase(term);
   const apart = joinExpressions(term.parts.map(compilePhrase), 'AND');
-  return joinExpressions([compilePhrase(term), apart], 'OR');
+  // The grams of the parts also select the whole phrase, unless a part is too short to have any.
+  return term.parts.every(isLoosenable)
+    ? apart
+    : joinExpressions([compilePhrase(term), apart], 'OR');
 }
 
 /** Selects every photo that has the terms with no change but gaps and look-alikes. */

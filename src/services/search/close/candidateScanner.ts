@@ -9,7 +9,7 @@ import { foldText } from '../text/foldText';
 import type { TextMatch, TextMatcher } from './phraseMatcher';
 
 const TEXT_PAGE_SIZE = 50;
-const MAX_TASK_MS = 16;
+const MAX_TASK_MS = 32;
 
 export type CloseHit = SearchHit & { match: TextMatch };
 
