@@ -1,10 +1,11 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { expect, openApp } from './fixtures';
 
 export const CURRENT_TIME = Date.UTC(2027, 0, 8, 12);
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 export function createPhoto(id, ageInDays, lines = [], overrides = {}) {
-  return { id, createdAt: CURRENT_TIME - ageInDays * DAY_MS, lines, ...overrides };
+  return { id, createdAt: CURRENT_TIME - ageInDays * millisecondsInDay, lines, ...overrides };
 }
 
 /** Photos `photo-0` to `photo-<count - 1>`, newest first, all from the last day. */

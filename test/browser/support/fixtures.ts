@@ -2,7 +2,7 @@ import { test as baseTest, expect, type Page } from '@playwright/test';
 
 import type { Scenario } from '../../../dev/scenario';
 
-export { expect, type Scenario };
+export { expect };
 
 const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
 

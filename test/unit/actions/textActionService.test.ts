@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
 import { createTextActionService } from '@/services/actions/textActionService';
 import type { TextActionService } from '@/types/actions';
@@ -15,7 +15,7 @@ beforeEach(() => {
 });
 
 describe('openDetectedItem', () => {
-  it.each([
+  test.each([
     ['(415) 555-0132', 'tel:4155550132'],
     ['+44 (0)20 7946 0958', 'tel:+442079460958'],
     ['(+60) 3–6057 1377', 'tel:+60360571377'],
@@ -40,7 +40,7 @@ describe('openDetectedItem', () => {
     expect(handoffs.records).toEqual([{ type: 'url', url }]);
   });
 
-  it.each([
+  test.each([
     ['www.example.com', 'https://www.example.com'],
     ['HTTP://Example.COM/Menu?a=1&b=2#top', 'http://example.com/Menu?a=1&b=2#top'],
     ['example.com/café "menu"', 'https://example.com/caf%C3%A9%20%22menu%22'],
@@ -57,7 +57,7 @@ describe('openDetectedItem', () => {
     expect(handoffs.records).toEqual([{ type: 'url', url }]);
   });
 
-  it.each([
+  test.each([
     ['apple', 'https://maps.apple.com/?address='],
     ['geo', 'geo:0,0?q='],
   ] as const)('encodes an address for %s maps', async (format, prefix) => {
@@ -70,7 +70,7 @@ describe('openDetectedItem', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['link', 'javascript:alert(1)'],
     ['phone', '*#06#'],
     ['address', ' '],
@@ -81,7 +81,7 @@ describe('openDetectedItem', () => {
     expect(handoffs.records).toEqual([]);
   });
 
-  it('rejects when the hand-off fails', async () => {
+  test('rejects when the hand-off fails', async () => {
     handoffs.shouldFail = true;
 
     await expect(service.openDetectedItem({ kind: 'link', value: 'example.com' })).rejects.toThrow(
@@ -91,7 +91,7 @@ describe('openDetectedItem', () => {
 });
 
 describe('openCoordinatesInMaps', () => {
-  it.each([
+  test.each([
     [
       'apple',
       -33.8568,
@@ -108,7 +108,7 @@ describe('openCoordinatesInMaps', () => {
     expect(handoffs.records).toEqual([{ type: 'url', url }]);
   });
 
-  it.each([91, NaN])('rejects the latitude %d', async (latitude) => {
+  test.each([91, NaN])('rejects the latitude %d', async (latitude) => {
     await expect(service.openCoordinatesInMaps({ latitude, longitude: 0 })).rejects.toThrow(
       RangeError,
     );
@@ -116,7 +116,7 @@ describe('openCoordinatesInMaps', () => {
 });
 
 describe('shareTextDocument', () => {
-  it.each([
+  test.each([
     [new Date(2024, 2, 15, 9, 5).getTime(), 'Photo text 2024-03-15 at 09.05.txt'],
     [NaN, 'Photo text.txt'],
     [UNKNOWN_DATE, 'Photo text.txt'],

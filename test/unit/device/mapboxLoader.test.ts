@@ -1,9 +1,9 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
 import { loadMapbox } from '@/device/mapboxLoader';
 
 describe('loadMapbox', () => {
-  it.each([undefined, '', '  ', 'sk.example'])(
+  test.each([undefined, '', '  ', 'sk.example'])(
     'does not import the SDK with the token %j',
     async (accessToken) => {
       const importSdk = vi.fn();
@@ -13,7 +13,7 @@ describe('loadMapbox', () => {
     },
   );
 
-  it('disables telemetry after the token is set', async () => {
+  test('disables telemetry after the token is set', async () => {
     const calls: string[] = [];
     const sdk = {
       async setAccessToken(token: string | null) {

@@ -10,7 +10,7 @@ import {
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { createTextDocumentSharer } from '@/device/textDocumentSharing';
 
@@ -64,7 +64,7 @@ describe('createTextDocumentSharer', () => {
   });
   afterEach(() => rmSync(cachePath, { recursive: true }));
 
-  it('leaves a UTF-8 file for the receiving app to read after the sheet closes', async () => {
+  test('leaves a UTF-8 file for the receiving app to read after the sheet closes', async () => {
     const shareAsync = vi.fn();
 
     await createSharer(shareAsync).shareTextDocument('a.txt', 'Café 旅');
@@ -72,7 +72,7 @@ describe('createTextDocumentSharer', () => {
     expect(readFileSync(shareAsync.mock.calls[0][0], 'utf8')).toBe('Café 旅');
   });
 
-  it('keeps only the latest document', async () => {
+  test('keeps only the latest document', async () => {
     const { shareTextDocument } = createSharer();
 
     await shareTextDocument('a.txt', 'first');
@@ -81,7 +81,7 @@ describe('createTextDocumentSharer', () => {
     expect(readdirSync(join(cachePath, 'text-documents'))).toEqual(['b.txt']);
   });
 
-  it('deletes the document of an earlier launch', async () => {
+  test('deletes the document of an earlier launch', async () => {
     await createSharer().shareTextDocument('a.txt', 'first');
 
     await createSharer().deleteTextDocument();

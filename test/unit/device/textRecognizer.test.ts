@@ -1,4 +1,4 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
 import { createDeviceTextRecognizer } from '@/device/textRecognizer';
 import type { RecognizedLine } from '@/types/textRecognizer';
@@ -22,7 +22,7 @@ async function mergeTexts(linesByModel: RecognizedLine[][]) {
 }
 
 describe('image options', () => {
-  it('reads the whole image within a pixel budget and with no network by default', async () => {
+  test('reads the whole image within a pixel budget and with no network by default', async () => {
     const { nativeModule, recognizer } = createFixture('vision');
 
     await recognizer.recognize('ph://a', ['en-US']);
@@ -34,7 +34,7 @@ describe('image options', () => {
     });
   });
 
-  it('doubles the pixel budget for a region', async () => {
+  test('doubles the pixel budget for a region', async () => {
     const { nativeModule, recognizer } = createFixture('vision');
     const options = { region: { x: 0, y: 0.4, w: 1, h: 0.1 }, allowDownload: true };
 
@@ -48,7 +48,7 @@ describe('image options', () => {
 });
 
 describe('languages', () => {
-  it.each([
+  test.each([
     ['vision', ['fr-FR', 'en-US'], ['fr-FR', 'en-US']],
     ['vision', ['en-US', 'zh-Hans', 'ru-RU'], ['zh-Hans', 'ru-RU', 'en-US']],
     ['ml-kit', ['en', 'de'], ['latin']],
@@ -63,7 +63,7 @@ describe('languages', () => {
     expect(nativeModule.recognize.mock.calls[0][1]).toEqual(expectedLanguages);
   });
 
-  it("sorts Vision's languages by name", async () => {
+  test("sorts Vision's languages by name", async () => {
     const { nativeModule, recognizer } = createFixture('vision');
     const german = { code: 'de-DE', name: 'German' };
     const english = { code: 'en-US', name: 'English' };
@@ -72,7 +72,7 @@ describe('languages', () => {
     expect(await recognizer.listLanguages()).toEqual([english, german]);
   });
 
-  it("lists ML Kit's languages without a native call", async () => {
+  test("lists ML Kit's languages without a native call", async () => {
     const { nativeModule, recognizer } = createFixture('ml-kit');
 
     expect(await recognizer.listLanguages()).toContainEqual({ code: 'ja', name: 'Japanese' });
@@ -81,32 +81,32 @@ describe('languages', () => {
 });
 
 describe('two script models', () => {
-  it('returns a Latin line that both read once', async () => {
+  test('returns a Latin line that both read once', async () => {
     const linesByModel = [[createLine('Gate 12', 0.1, 0.1)], [createLine('Gate 12', 0.101, 0.102)]];
 
     expect(await mergeTexts(linesByModel)).toEqual(['Gate 12']);
   });
 
-  it('prefers the more confident reading of a line', async () => {
+  test('prefers the more confident reading of a line', async () => {
     const misreadLine = { ...createLine('人1合可', 0.1, 0.1), confidence: 0.3 };
 
     expect(await mergeTexts([[misreadLine], [createLine('서울역', 0.1, 0.1)]])).toEqual(['서울역']);
   });
 
-  it('prefers a whole mixed line to its Latin part', async () => {
+  test('prefers a whole mixed line to its Latin part', async () => {
     const linesByModel = [[createLine('Exit', 0.1, 0.1)], [createLine('Exit 나가는 곳', 0.1, 0.1)]];
 
     expect(await mergeTexts(linesByModel)).toEqual(['Exit 나가는 곳']);
   });
 
-  it('compares a line with all the parts that the other model split it into', async () => {
+  test('compares a line with all the parts that the other model split it into', async () => {
     const misreadLine = { ...createLine('人1合可 早社可', 0.1, 0.1), confidence: 0.4 };
     const parts = [createLine('서울역', 0.1, 0.1), createLine('부산역', 0.15, 0.1)];
 
     expect(await mergeTexts([[misreadLine], parts])).toEqual(['서울역', '부산역']);
   });
 
-  it('keeps equal text at different positions', async () => {
+  test('keeps equal text at different positions', async () => {
     const linesByModel = [[createLine('Exit', 0.1, 0.1)], [createLine('Exit', 0.8, 0.8)]];
 
     expect(await mergeTexts(linesByModel)).toEqual(['Exit', 'Exit']);
@@ -114,7 +114,7 @@ describe('two script models', () => {
 });
 
 describe('native errors', () => {
-  it.each([
+  test.each([
     ['ERR_IMAGE_UNAVAILABLE', 'unreadable'],
     ['ERR_IMAGE_DECODE', 'unreadable'],
     ['ERR_IMAGE_IN_CLOUD', 'cloud-only'],
@@ -134,7 +134,7 @@ describe('native errors', () => {
 });
 
 describe('detectItems', () => {
-  it('takes each value from its UTF-16 range', async () => {
+  test('takes each value from its UTF-16 range', async () => {
     const { nativeModule, recognizer } = createFixture('vision');
     nativeModule.detectItems.mockResolvedValue([{ kind: 'link', start: 3, end: 14 }]);
 

@@ -1,4 +1,4 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
 import { createUrlOpener } from '@/device/urlOpener';
 
@@ -7,7 +7,7 @@ const REJECTING_LINKING = {
 };
 
 describe('openUrl', () => {
-  it('passes the URL to the system', async () => {
+  test('passes the URL to the system', async () => {
     const openURL = vi.fn();
 
     await createUrlOpener({ openURL }, 'ios')('tel:+14155550132');
@@ -15,19 +15,19 @@ describe('openUrl', () => {
     expect(openURL).toHaveBeenCalledWith('tel:+14155550132');
   });
 
-  it('resolves when the iOS call prompt is cancelled', async () => {
+  test('resolves when the iOS call prompt is cancelled', async () => {
     const openUrl = createUrlOpener(REJECTING_LINKING, 'ios');
 
     await expect(openUrl('tel:+14155550132')).resolves.toBeUndefined();
   });
 
-  it('rejects when Android cannot open the dialer', async () => {
+  test('rejects when Android cannot open the dialer', async () => {
     const openUrl = createUrlOpener(REJECTING_LINKING, 'android');
 
     await expect(openUrl('tel:+14155550132')).rejects.toThrow('"tel"');
   });
 
-  it('quotes only the scheme in its error', async () => {
+  test('quotes only the scheme in its error', async () => {
     const openUrl = createUrlOpener(REJECTING_LINKING, 'ios');
 
     await expect(openUrl('https://example.com/private')).rejects.toEqual(

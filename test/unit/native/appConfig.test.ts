@@ -1,23 +1,23 @@
-import { afterEach, describe, expect, it, vi } from 'vitest';
+import { afterEach, describe, expect, test, vi } from 'vitest';
 
 import createAppConfig from '../../../app.config';
 
 afterEach(() => vi.unstubAllEnvs());
 
 describe('MAPBOX_ACCESS_TOKEN', () => {
-  it('is embedded without surrounding whitespace', () => {
+  test('is embedded without surrounding whitespace', () => {
     vi.stubEnv('MAPBOX_ACCESS_TOKEN', ' pk.example\n');
 
     expect(createAppConfig().extra).toEqual({ mapboxAccessToken: 'pk.example' });
   });
 
-  it('may be empty, as in .env.example', () => {
+  test('may be empty, as in .env.example', () => {
     vi.stubEnv('MAPBOX_ACCESS_TOKEN', '');
 
     expect(createAppConfig().extra).toEqual({ mapboxAccessToken: undefined });
   });
 
-  it('is rejected if it is a secret token', () => {
+  test('is rejected if it is a secret token', () => {
     vi.stubEnv('MAPBOX_ACCESS_TOKEN', 'sk.example');
 
     expect(createAppConfig).toThrow('must be a public token');

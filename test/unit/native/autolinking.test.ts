@@ -1,4 +1,4 @@
-import { beforeAll, describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 
 import { runExpoScript } from './support/expoCli';
 import {
@@ -43,11 +43,11 @@ describe('autolinking on iOS', () => {
     packagesByName = await resolvePackages('ios');
   });
 
-  it.each(listModuleClasses('ios'))('finds $moduleName', ({ moduleName, className }) => {
+  test.each(listModuleClasses('ios'))('finds $moduleName', ({ moduleName, className }) => {
     expect(packagesByName[moduleName].modules).toMatchObject([{ class: className }]);
   });
 
-  it('registers the subscriber that receives Spotlight activities', () => {
+  test('registers the subscriber that receives Spotlight activities', () => {
     expect(packagesByName.spotlight.appDelegateSubscribers).toEqual([
       'SpotlightAppDelegateSubscriber',
     ]);
@@ -61,7 +61,7 @@ describe('autolinking on Android', () => {
     packagesByName = await resolvePackages('android');
   });
 
-  it.each(listModuleClasses('android'))(
+  test.each(listModuleClasses('android'))(
     'finds $moduleName',
     ({ moduleName, className, kotlinPackage }) => {
       expect(packagesByName[moduleName].projects[0].modules).toMatchObject([
@@ -70,7 +70,7 @@ describe('autolinking on Android', () => {
     },
   );
 
-  it('registers the package that prevents the replay of links', () => {
+  test('registers the package that prevents the replay of links', () => {
     expect(packagesByName['launch-intents'].projects[0].packages).toEqual([
       'app.wordlight.launchintents.LaunchIntentsPackage',
     ]);

@@ -1,23 +1,23 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { findDevelopmentSources } from '../../../scripts/developmentSources';
 
 describe('findDevelopmentSources', () => {
-  it.each(['/dev/fakes/FakeWakeLock.ts', '/test/support/photos.ts', '/bench/run.ts'])(
+  test.each(['/dev/fakes/FakeWakeLock.ts', '/test/support/photos.ts', '/bench/run.ts'])(
     'reports %s',
     (path) => {
       expect(findDevelopmentSources(['/index.ts', path])).toEqual([path]);
     },
   );
 
-  it.each(['/src/device/wakeLock.ts', '/node_modules/example/dev/index.js'])(
+  test.each(['/src/device/wakeLock.ts', '/node_modules/example/dev/index.js'])(
     'allows %s',
     (path) => {
       expect(findDevelopmentSources(['/index.ts', path])).toEqual([]);
     },
   );
 
-  it('throws if the paths are not relative to the project root', () => {
+  test('throws if the paths are not relative to the project root', () => {
     expect(() => findDevelopmentSources(['/repository/index.ts'])).toThrow('entry point');
   });
 });

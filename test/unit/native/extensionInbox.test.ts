@@ -1,5 +1,5 @@
 import { pick } from 'es-toolkit';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { DATABASE_FILE_NAME } from '@/device/database/databaseFile';
 
@@ -39,7 +39,7 @@ async function runExtensionInsert(app: TestApp) {
 }
 
 describe('the photo-editing extension', () => {
-  it('writes a row that makes an unscanned photo searchable', async () => {
+  test('writes a row that makes an unscanned photo searchable', async () => {
     const app = await TestApp.launch([createPhoto('menu', PHOTO)]);
 
     await runExtensionInsert(app);
@@ -48,13 +48,13 @@ describe('the photo-editing extension', () => {
     expect(await app.findIds('cafe+muller')).toEqual(['menu']);
   });
 
-  it('opens the same file as the app', () => {
+  test('opens the same file as the app', () => {
     expect(readProjectFile('modules/index-storage/ios/IndexLocation.swift')).toContain(
       `databaseFileName = "${DATABASE_FILE_NAME}"`,
     );
   });
 
-  it('opens the database without the flag that would create it', () => {
+  test('opens the database without the flag that would create it', () => {
     expect(INBOX_SOURCE.match(/SQLITE_OPEN_\w+/g)).toEqual(['SQLITE_OPEN_READWRITE']);
   });
 });

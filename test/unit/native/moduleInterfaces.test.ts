@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { readInterfaceFunctions } from './support/moduleInterface';
 import { readNativeFunctions } from './support/nativeSyntax';
@@ -16,18 +16,18 @@ describe.each(implementations)(
     const [, loaderName, requestedName] =
       /export default (require\w+)<\w+>\(\s*'(\w+)'/.exec(interfaceSource) ?? [];
 
-    it('registers the name that index.ts requests', () => {
+    test('registers the name that index.ts requests', () => {
       expect(nativeSource).toContain(`Name("${requestedName}")`);
     });
 
-    it('defines the functions of its interface, with the same argument counts', () => {
+    test('defines the functions of its interface, with the same argument counts', () => {
       const expectedFunctions = readInterfaceFunctions(platform, interfaceSource);
 
       expect(expectedFunctions).not.toEqual({});
       expect(readNativeFunctions(platform, nativeSource)).toEqual(expectedFunctions);
     });
 
-    it('is loaded as optional only if the other platform lacks it', () => {
+    test('is loaded as optional only if the other platform lacks it', () => {
       const platformCount = implementations.filter(
         (other) => other.moduleName === moduleName,
       ).length;
@@ -40,7 +40,7 @@ describe.each(implementations)(
 );
 
 describe('readNativeFunctions', () => {
-  it('counts the arguments of Swift closures', () => {
+  test('counts the arguments of Swift closures', () => {
     const source = `
       Function("none") { items.map { item in item } }
       AsyncFunction("two") { (sizes: [String: Int], id: String?, promise: Promise) in }.runOnQueue(.main)
@@ -49,7 +49,7 @@ describe('readNativeFunctions', () => {
     expect(readNativeFunctions('ios', source)).toEqual({ none: 0, two: 2 });
   });
 
-  it('counts the arguments of Kotlin lambdas', () => {
+  test('counts the arguments of Kotlin lambdas', () => {
     const source = `fun definition() = ModuleDefinition {
       AsyncFunction<Unit>("none") { items.map { item -> item } }
       AsyncFunction("two") Coroutine { sizes: Map<String, Int>, id: String? -> id }

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { DOMParser, type Element } from '@xmldom/xmldom';
-import { beforeAll, describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 
 import { setUpPrebuiltProject } from './support/expoCli';
 
@@ -45,17 +45,17 @@ function findElement(tagName: string, name: string, parent = manifest) {
 }
 
 describe('the app', () => {
-  it('requires Android 11', () => {
+  test('requires Android 11', () => {
     expect(readText('android/gradle.properties')).toMatch(/^android\.minSdkVersion=30$/m);
   });
 
-  it('allows both orientations', () => {
+  test('allows both orientations', () => {
     const mainActivity = findElement('activity', '.MainActivity');
 
     expect(mainActivity.getAttribute('android:screenOrientation')).toBe('unspecified');
   });
 
-  it("follows the system's dark mode", () => {
+  test("follows the system's dark mode", () => {
     expect(readText(`${APP_DIRECTORY}/res/values/strings.xml`)).toMatch(
       /"expo_system_ui_user_interface_style"[^>]*>automatic</,
     );
@@ -63,7 +63,7 @@ describe('the app', () => {
 });
 
 describe('intents', () => {
-  it.each([
+  test.each([
     ['SEARCH', SEARCH_ACTIVITY, []],
     ['PROCESS_TEXT', SEARCH_ACTIVITY, ['text/plain']],
     ['SEND', EXTRACT_TEXT_ACTIVITY, ['image/*']],
@@ -77,15 +77,18 @@ describe('intents', () => {
     );
   });
 
-  it.each([SEARCH_ACTIVITY, EXTRACT_TEXT_ACTIVITY])('has a Kotlin class for %s', (activityName) => {
-    const segments = activityName.split('.');
+  test.each([SEARCH_ACTIVITY, EXTRACT_TEXT_ACTIVITY])(
+    'has a Kotlin class for %s',
+    (activityName) => {
+      const segments = activityName.split('.');
 
-    expect(readText(`${MODULE_DIRECTORY}/java/${segments.join('/')}.kt`)).toContain(
-      `class ${segments.at(-1)} :`,
-    );
-  });
+      expect(readText(`${MODULE_DIRECTORY}/java/${segments.join('/')}.kt`)).toContain(
+        `class ${segments.at(-1)} :`,
+      );
+    },
+  );
 
-  it('routes wordlight: links to the main activity only', () => {
+  test('routes wordlight: links to the main activity only', () => {
     const linkActivities = listElements(manifest, 'activity').filter((activity) =>
       listAttributes(activity, 'data', 'android:scheme').includes('wordlight'),
     );
@@ -95,7 +98,7 @@ describe('intents', () => {
     ]);
   });
 
-  it('does not let a browser send an image', () => {
+  test('does not let a browser send an image', () => {
     const activity = findElement('activity', EXTRACT_TEXT_ACTIVITY);
 
     expect(listAttributes(activity, 'category', 'android:name')).not.toContain(
@@ -103,7 +106,7 @@ describe('intents', () => {
     );
   });
 
-  it("points the launcher shortcut at this app's search activity", () => {
+  test("points the launcher shortcut at this app's search activity", () => {
     const applicationId = /applicationId '(.+)'/.exec(readText('android/app/build.gradle'))![1];
     const mainActivity = findElement('activity', '.MainActivity');
     const metaData = findElement('meta-data', 'android.app.shortcuts', mainActivity);
@@ -116,7 +119,7 @@ describe('intents', () => {
 });
 
 describe('privacy', () => {
-  it('requests only network and photo permissions', () => {
+  test('requests only network and photo permissions', () => {
     const permissions = listElements(manifest, 'uses-permission')
       .filter((element) => element.getAttribute('tools:node') !== 'remove')
       .map((element) => element.getAttribute('android:name'));
@@ -130,7 +133,7 @@ describe('privacy', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     'ACCESS_COARSE_LOCATION',
     'ACCESS_FINE_LOCATION',
     'READ_MEDIA_AUDIO',
@@ -143,7 +146,7 @@ describe('privacy', () => {
     expect(permission.getAttribute('tools:node')).toBe('remove');
   });
 
-  it.each([
+  test.each([
     ['service', 'backends.TransportBackendDiscovery'],
     ['service', 'scheduling.jobscheduling.JobInfoSchedulerService'],
     ['receiver', 'scheduling.jobscheduling.AlarmManagerSchedulerBroadcastReceiver'],
@@ -153,11 +156,11 @@ describe('privacy', () => {
     expect(component.getAttribute('tools:node')).toBe('remove');
   });
 
-  it('disables backups', () => {
+  test('disables backups', () => {
     expect(listAttributes(manifest, 'application', 'android:allowBackup')).toEqual(['false']);
   });
 
-  it.each(['cloud-backup', 'device-transfer'])('excludes all app storage from %s', (tagName) => {
+  test.each(['cloud-backup', 'device-transfer'])('excludes all app storage from %s', (tagName) => {
     const [reference] = listAttributes(manifest, 'application', 'android:dataExtractionRules');
 
     const [rules] = listElements(readXmlResource(APP_DIRECTORY, reference), tagName);

@@ -3,7 +3,7 @@ import { basename, join } from 'node:path';
 
 import { XcodeProject, type PBXNativeTarget } from '@bacons/xcode';
 import plist from '@expo/plist';
-import { beforeAll, describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 
 import { setUpPrebuiltProject } from './support/expoCli';
 import { readProjectFile } from './support/projectFiles';
@@ -47,7 +47,7 @@ function listExtensionFiles() {
 }
 
 describe.each([APP_TARGET, EXTENSION_TARGET])('the %s target', (targetName) => {
-  it('is entitled to the app group that holds the index', () => {
+  test('is entitled to the app group that holds the index', () => {
     const source = readProjectFile('modules/index-storage/ios/IndexLocation.swift');
     const appGroup = /appGroupIdentifier = "(.+)"/.exec(source)![1];
 
@@ -56,21 +56,21 @@ describe.each([APP_TARGET, EXTENSION_TARGET])('the %s target', (targetName) => {
     });
   });
 
-  it('supports iPhone and iPad', () => {
+  test('supports iPhone and iPad', () => {
     expect(getBuildSettings(targetName).TARGETED_DEVICE_FAMILY).toBe('1,2');
   });
 
-  it('requires iOS 16.4', () => {
+  test('requires iOS 16.4', () => {
     expect(String(getBuildSettings(targetName).IPHONEOS_DEPLOYMENT_TARGET)).toBe('16.4');
   });
 });
 
 describe('the app', () => {
-  it('has the bundle identifier app.wordlight', () => {
+  test('has the bundle identifier app.wordlight', () => {
     expect(getBuildSettings(APP_TARGET).PRODUCT_BUNDLE_IDENTIFIER).toBe('app.wordlight');
   });
 
-  it.each([
+  test.each([
     ['CoreSpotlightContinuation', true],
     ['LSApplicationQueriesSchemes', ['tel']],
     ['PHPhotoLibraryPreventAutomaticLimitedAccessAlert', true],
@@ -79,18 +79,18 @@ describe('the app', () => {
     expect(readInfoPlist(APP_TARGET)[key]).toEqual(expectedValue);
   });
 
-  it('handles wordlight: links', () => {
+  test('handles wordlight: links', () => {
     expect(readInfoPlist(APP_TARGET).CFBundleURLTypes[0].CFBundleURLSchemes).toContain('wordlight');
   });
 
-  it.each(['UISupportedInterfaceOrientations', 'UISupportedInterfaceOrientations~ipad'])(
+  test.each(['UISupportedInterfaceOrientations', 'UISupportedInterfaceOrientations~ipad'])(
     'lists all four orientations in %s',
     (key) => {
       expect(readInfoPlist(APP_TARGET)[key]).toHaveLength(4);
     },
   );
 
-  it('uses the scene delegate that forwards user activities to subscribers', () => {
+  test('uses the scene delegate that forwards user activities to subscribers', () => {
     const { UISceneConfigurations } = readInfoPlist(APP_TARGET).UIApplicationSceneManifest;
 
     expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
@@ -98,7 +98,7 @@ describe('the app', () => {
     ]);
   });
 
-  it('has usage descriptions for the photo library and the development launcher only', () => {
+  test('has usage descriptions for the photo library and the development launcher only', () => {
     const keys = Object.keys(readInfoPlist(APP_TARGET));
 
     expect(keys.filter((key) => key.endsWith('UsageDescription'))).toEqual([
@@ -107,7 +107,7 @@ describe('the app', () => {
     ]);
   });
 
-  it("strips the development launcher's usage description from release builds", () => {
+  test("strips the development launcher's usage description from release builds", () => {
     const { buildPhases } = getTarget(APP_TARGET).props;
 
     expect(buildPhases.map((phase) => phase.getDisplayName())).toContain(
@@ -115,7 +115,7 @@ describe('the app', () => {
     );
   });
 
-  it('declares no tracking and no collected data', () => {
+  test('declares no tracking and no collected data', () => {
     expect(readPlist('Wordlight/PrivacyInfo.xcprivacy')).toMatchObject({
       NSPrivacyTracking: false,
       NSPrivacyTrackingDomains: [],
@@ -125,7 +125,7 @@ describe('the app', () => {
 });
 
 describe('the photo-editing extension', () => {
-  it('is embedded in the app', () => {
+  test('is embedded in the app', () => {
     const embeddedPaths = getTarget(APP_TARGET)
       .props.buildPhases.filter((phase) => phase.isa === 'PBXCopyFilesBuildPhase')
       .flatMap((phase) => phase.getFileReferences().map((reference) => reference.props.path));
@@ -133,20 +133,20 @@ describe('the photo-editing extension', () => {
     expect(embeddedPaths).toEqual([`${EXTENSION_TARGET}.appex`]);
   });
 
-  it("has a bundle identifier below the app's", () => {
+  test("has a bundle identifier below the app's", () => {
     expect(getBuildSettings(EXTENSION_TARGET).PRODUCT_BUNDLE_IDENTIFIER).toBe(
       'app.wordlight.photo-editing',
     );
   });
 
-  it('declares its extension point and principal class', () => {
+  test('declares its extension point and principal class', () => {
     expect(readInfoPlist(EXTENSION_TARGET).NSExtension).toMatchObject({
       NSExtensionPointIdentifier: 'com.apple.photo-editing',
       NSExtensionPrincipalClass: '$(PRODUCT_MODULE_NAME).PhotoEditingViewController',
     });
   });
 
-  it('compiles the sources that it shares with the modules', () => {
+  test('compiles the sources that it shares with the modules', () => {
     expect(listExtensionFiles().sourcePaths).toEqual([
       'modules/index-storage/ios/IndexLocation.swift',
       'modules/text-recognition/ios/EncodedImage.swift',
@@ -154,19 +154,19 @@ describe('the photo-editing extension', () => {
     ]);
   });
 
-  it('bundles each font that it registers', () => {
+  test('bundles each font that it registers', () => {
     const fileNames = listExtensionFiles().resourcePaths.map((path) => basename(path));
 
     expect(fileNames).toEqual(readInfoPlist(EXTENSION_TARGET).UIAppFonts);
   });
 
-  it('refers to no missing file', () => {
+  test('refers to no missing file', () => {
     const paths = Object.values(listExtensionFiles()).flat();
 
     expect(paths.filter((path) => !existsSync(join(projectDirectory, path)))).toEqual([]);
   });
 
-  it('shares no source that imports Expo, which it does not link', () => {
+  test('shares no source that imports Expo, which it does not link', () => {
     const sharedSource = listExtensionFiles().sourcePaths.map(readProjectFile).join('\n');
 
     expect(sharedSource).not.toMatch(/^import (Expo|React)/m);

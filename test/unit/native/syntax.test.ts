@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { findSyntaxErrors } from './support/nativeSyntax';
 import { listProjectFiles, readProjectFile, SOURCE_EXTENSIONS } from './support/projectFiles';
@@ -8,13 +8,13 @@ describe.each(['ios', 'android'] as const)('%s sources', (platform) => {
     listProjectFiles(directory, SOURCE_EXTENSIONS[platform]),
   );
 
-  it.each(sourcePaths)('%s parses', (path) => {
+  test.each(sourcePaths)('%s parses', (path) => {
     expect(findSyntaxErrors(platform, readProjectFile(path))).toEqual([]);
   });
 });
 
 describe('findSyntaxErrors', () => {
-  it.each([
+  test.each([
     ['ios', 'func run() { let count = = 1 }\n'],
     ['ios', 'func run() { print(1 }\n'],
     ['android', 'fun run() { val count = = 1 }\n'],

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 import * as fc from 'fast-check';
-import { afterEach, describe, expect, it, vi } from 'vitest';
+import { afterEach, describe, expect, test, vi } from 'vitest';
 
 import { buildPhotoText, DETECTION_TIMEOUT_MS } from '@/services/recognition/buildPhotoText';
 
@@ -11,7 +11,7 @@ const recognizer = createRecognizer();
 afterEach(() => vi.useRealTimers());
 
 describe('sanitizing', () => {
-  it.each([
+  test.each([
     ['NUL', 'total\u0000due', 'total due'],
     ['line breaks', 'a\r\nb\u2028c\u0085d', 'a b c d'],
     ['lone surrogates', 'caf\ud83de \udc00ok', 'cafe ok'],
@@ -23,13 +23,13 @@ describe('sanitizing', () => {
     expect(photoText.text).toBe(expectedText);
   });
 
-  it('drops blank lines', async () => {
+  test('drops blank lines', async () => {
     const photoText = await buildPhotoText(recognizer, [createLine(' \u0000\n', 0.1, 0.1)]);
 
     expect(photoText).toEqual({ lines: [], text: '', detections: [] });
   });
 
-  it('clips a box to the image', async () => {
+  test('clips a box to the image', async () => {
     const line = { text: 'edge', x: -0.25, y: 0.75, w: 0.75, h: 0.5, confidence: 7 };
 
     const { lines } = await buildPhotoText(recognizer, [line]);
@@ -37,13 +37,13 @@ describe('sanitizing', () => {
     expect(lines).toEqual([{ text: 'edge', x: 0, y: 0.75, w: 0.5, h: 0.25, confidence: 1 }]);
   });
 
-  it('puts a line with an invalid box last', async () => {
+  test('puts a line with an invalid box last', async () => {
     const lines = [createLine('no box', NaN, 0), createLine('Milk', 0.1, 0.9)];
 
     expect((await buildPhotoText(recognizer, lines)).text).toBe('Milk\nno box');
   });
 
-  it('orders 5,000 lines', async () => {
+  test('orders 5,000 lines', async () => {
     const rowIndexes = range(2500);
     const lines = rowIndexes.flatMap((index) => [
       createLine(`item${index}`, 0.1, index / 2500, 0.0003),
@@ -79,7 +79,7 @@ describe('with arbitrary geometry', () => {
   const listWords = (lines: { text: string }[]) =>
     lines.flatMap((line) => line.text.split(' ')).sort();
 
-  it('neither loses nor repeats a word', async () => {
+  test('neither loses nor repeats a word', async () => {
     await fc.assert(
       fc.asyncProperty(arbitraryLines, async (lines) => {
         expect(listWords((await buildPhotoText(recognizer, lines)).lines)).toEqual(
@@ -90,7 +90,7 @@ describe('with arbitrary geometry', () => {
     );
   });
 
-  it('returns boxes inside the image', async () => {
+  test('returns boxes inside the image', async () => {
     await fc.assert(
       fc.asyncProperty(arbitraryLines, async (lines) => {
         const values = (await buildPhotoText(recognizer, lines)).lines.flatMap(({ x, y, w, h }) => [
@@ -111,7 +111,7 @@ describe('with arbitrary geometry', () => {
 describe('detection', () => {
   const lines = [createLine('020 7946 0958', 0.5, 0.1), createLine('Tel', 0.1, 0.1)];
 
-  it('runs on the ordered text', async () => {
+  test('runs on the ordered text', async () => {
     const value = '020 7946 0958';
     const detectItems = async (text: string) => [
       { kind: 'phone' as const, value, start: text.indexOf(value), end: text.length },
@@ -122,7 +122,7 @@ describe('detection', () => {
     expect(detections).toEqual([{ kind: 'phone', value, start: 4, end: 17 }]);
   });
 
-  it('does not run for a photo without text', async () => {
+  test('does not run for a photo without text', async () => {
     const detectItems = vi.fn();
 
     await buildPhotoText(createRecognizer({ detectItems }), []);
@@ -130,7 +130,7 @@ describe('detection', () => {
     expect(detectItems).not.toHaveBeenCalled();
   });
 
-  it('keeps the text when the detector fails', async () => {
+  test('keeps the text when the detector fails', async () => {
     const detectItems = () => Promise.reject(new Error('Simulated detector failure'));
 
     const photoText = await buildPhotoText(createRecognizer({ detectItems }), lines);
@@ -138,7 +138,7 @@ describe('detection', () => {
     expect(photoText).toMatchObject({ text: 'Tel 020 7946 0958', detections: [] });
   });
 
-  it('keeps the text when the detector hangs', async () => {
+  test('keeps the text when the detector hangs', async () => {
     vi.useFakeTimers();
     const result = buildPhotoText(
       createRecognizer({ detectItems: () => new Promise(() => {}) }),

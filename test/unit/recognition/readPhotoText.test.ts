@@ -1,5 +1,5 @@
 import { delay } from 'es-toolkit';
-import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 
 import {
   DOWNLOAD_TIMEOUT_MS,
@@ -27,7 +27,7 @@ function createSlowRecognize(durationMs: number) {
 }
 
 describe('calls to the recognizer', () => {
-  it.each([
+  test.each([
     ['a photo', 3024, 4032],
     ['a 200 MP photo', 16320, 12240],
     ['the screenshot of a narrow phone', 904, 2316],
@@ -42,7 +42,7 @@ describe('calls to the recognizer', () => {
     expect(recognize.mock.calls).toStrictEqual([['ph://a', ['en-US'], { allowDownload: false }]]);
   });
 
-  it('fails the whole photo when one tile fails', async () => {
+  test('fails the whole photo when one tile fails', async () => {
     const error = new RecognitionError('engine', 'Simulated engine failure');
     const recognize = vi
       .fn()
@@ -57,7 +57,7 @@ describe('timeouts', () => {
   beforeEach(() => vi.useFakeTimers());
   afterEach(() => vi.useRealTimers());
 
-  it.each([
+  test.each([
     [false, RECOGNITION_TIMEOUT_MS],
     [true, DOWNLOAD_TIMEOUT_MS],
   ])('fails a hung call with allowDownload %s after %d ms', async (allowDownload, timeoutMs) => {
@@ -73,7 +73,7 @@ describe('timeouts', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['a first call of one minute', 60_000, false],
     ['a download of four minutes', 240_000, true],
   ])('waits for %s', async (_name, durationMs, allowDownload) => {
@@ -84,7 +84,7 @@ describe('timeouts', () => {
     expect((await result).text).toBe('Milk');
   });
 
-  it('leaves no timer after a success', async () => {
+  test('leaves no timer after a success', async () => {
     await readImage(async () => [createLine('Milk', 0.1, 0.1)]);
 
     expect(vi.getTimerCount()).toBe(0);
@@ -92,7 +92,7 @@ describe('timeouts', () => {
 });
 
 describe('describeRecognitionFailure', () => {
-  it('prefers the userMessage of the error', () => {
+  test('prefers the userMessage of the error', () => {
     const error = new RecognitionError('unreadable', 'decode failed', 'HEIC is not supported.');
 
     expect(describeRecognitionFailure(error)).toEqual({
@@ -101,7 +101,7 @@ describe('describeRecognitionFailure', () => {
     });
   });
 
-  it.each([new Error('/private/photo.jpg'), 'failure', undefined])(
+  test.each([new Error('/private/photo.jpg'), 'failure', undefined])(
     'reports %s as an engine failure, without its message',
     (error) => {
       expect(describeRecognitionFailure(error)).toEqual({

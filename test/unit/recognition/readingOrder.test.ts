@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 import * as fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { arrangeInReadingOrder } from '@/services/recognition/layout/readingOrder';
 import type { RecognizedLine } from '@/types/textRecognizer';
@@ -48,7 +48,7 @@ function getTexts(lines: RecognizedLine[]) {
 }
 
 describe('rows', () => {
-  it('reads a receipt row by row, whatever order the recognizer uses', () => {
+  test('reads a receipt row by row, whatever order the recognizer uses', () => {
     const shuffledLines = fc.shuffledSubarray(RECEIPT_LINES, { minLength: RECEIPT_LINES.length });
     fc.assert(
       fc.property(shuffledLines, (lines) => {
@@ -58,7 +58,7 @@ describe('rows', () => {
     );
   });
 
-  it('gives a joined row the box that encloses its parts', () => {
+  test('gives a joined row the box that encloses its parts', () => {
     const [row] = arrangeInReadingOrder(
       [createLine('Milk', 0.1, 0.5), createLine('1.20', 0.8, 0.502)],
       1,
@@ -73,25 +73,25 @@ describe('rows', () => {
     });
   });
 
-  it('keeps two offset lines apart, though some tilt would align them', () => {
+  test('keeps two offset lines apart, though some tilt would align them', () => {
     const lines = [createLine('Open', 0.1, 0.5), createLine('Exit', 0.8, 0.54)];
 
     expect(arrangeTexts(lines)).toEqual(['Open', 'Exit']);
   });
 
-  it('keeps small print apart from a headline beside it', () => {
+  test('keeps small print apart from a headline beside it', () => {
     const lines = [createLine('SALE', 0.1, 0.4, 0.2), createLine('terms apply', 0.7, 0.5)];
 
     expect(arrangeTexts(lines)).toEqual(['SALE', 'terms apply']);
   });
 
-  it('keeps stacked lines apart when their boxes overlap', () => {
+  test('keeps stacked lines apart when their boxes overlap', () => {
     const lines = [createLine('second', 0.1, 0.508), createLine('the first', 0.1, 0.5)];
 
     expect(arrangeTexts(lines)).toEqual(['the first', 'second']);
   });
 
-  it.each([undefined, 0])('reads the bubbles of a chat in turn with angle %s', (angle) => {
+  test.each([undefined, 0])('reads the bubbles of a chat in turn with angle %s', (angle) => {
     const lines = range(8).map((index) => ({
       ...createLine(`see you at the station ${index}`, index % 2 ? 0.7 : 0.05, 0.1 + index * 0.05),
       angle,
@@ -100,7 +100,7 @@ describe('rows', () => {
     expect(arrangeTexts(lines)).toEqual(getTexts(lines));
   });
 
-  it('reads every row of a Hebrew receipt from the right', () => {
+  test('reads every row of a Hebrew receipt from the right', () => {
     const lines = [
       createLine('5.90', 0.1, 0.1),
       createLine('חלב', 0.8, 0.1),
@@ -111,7 +111,7 @@ describe('rows', () => {
     expect(arrangeTexts(lines)).toEqual(['חלב 5.90', 'Cola 7.50']);
   });
 
-  it('reads only the Arabic row of an English receipt from the right', () => {
+  test('reads only the Arabic row of an English receipt from the right', () => {
     const lines = [
       ...RECEIPT_LINES,
       createLine('لزيارتكم', 0.3, 0.7),
@@ -123,22 +123,22 @@ describe('rows', () => {
 });
 
 describe('tilt', () => {
-  it.each([-7, -3, 1, 2, 4, 6])('infers a tilt of %d degrees from the boxes', (degrees) => {
+  test.each([-7, -3, 1, 2, 4, 6])('infers a tilt of %d degrees from the boxes', (degrees) => {
     expect(arrangeTexts(rotateLines(RECEIPT_LINES, degrees))).toEqual(RECEIPT_TEXTS);
   });
 
-  it.each([-25, 12, 90, 96, -90, 180, -176])(
+  test.each([-25, 12, 90, 96, -90, 180, -176])(
     'follows a reported angle of %d degrees',
     (degrees) => {
       expect(arrangeTexts(rotateLines(RECEIPT_LINES, degrees, degrees))).toEqual(RECEIPT_TEXTS);
     },
   );
 
-  it('corrects a small tilt that the recognizer reports as 0', () => {
+  test('corrects a small tilt that the recognizer reports as 0', () => {
     expect(arrangeTexts(rotateLines(RECEIPT_LINES, 1.8, 0))).toEqual(RECEIPT_TEXTS);
   });
 
-  it('accounts for the aspect ratio of the image', () => {
+  test('accounts for the aspect ratio of the image', () => {
     const lines = rotateLines(RECEIPT_LINES, 10, 10).map((line) => ({
       ...line,
       y: line.y / 2,
@@ -150,11 +150,11 @@ describe('tilt', () => {
 });
 
 describe('sideways and vertical text without an angle', () => {
-  it.each([90, -90])('reads a receipt that is turned by %d degrees', (degrees) => {
+  test.each([90, -90])('reads a receipt that is turned by %d degrees', (degrees) => {
     expect(arrangeTexts(rotateLines(RECEIPT_LINES, degrees))).toEqual(RECEIPT_TEXTS);
   });
 
-  it('reads vertical Japanese from the right, including a short last line', () => {
+  test('reads vertical Japanese from the right, including a short last line', () => {
     const texts = ['吾輩は猫である。', '名前はまだ', '無い'];
     const lines = texts.map((text, index) => ({
       text,
@@ -168,7 +168,7 @@ describe('sideways and vertical text without an angle', () => {
     expect(arrangeTexts(lines.reverse())).toEqual(texts);
   });
 
-  it('puts a vertical margin note after the main text', () => {
+  test('puts a vertical margin note after the main text', () => {
     const note = { text: 'Keep this copy', x: 0.1, y: 0.4, w: 0.02, h: 0.14, confidence: 0.9 };
 
     expect(arrangeTexts([note, ...RECEIPT_LINES])).toEqual([...RECEIPT_TEXTS, 'Keep this copy']);
@@ -183,15 +183,15 @@ describe('columns', () => {
     createLine('A footer that also spans both of the columns', 0.2, 0.45),
   ];
 
-  it('reads prose column by column, between its title and its footer', () => {
+  test('reads prose column by column, between its title and its footer', () => {
     expect(arrangeTexts([...article].reverse())).toEqual(getTexts(article));
   });
 
-  it('finds the columns of a tilted page', () => {
+  test('finds the columns of a tilted page', () => {
     expect(arrangeTexts(rotateLines(article, 5, 5))).toEqual(getTexts(article));
   });
 
-  it('reads three columns whose baselines do not align', () => {
+  test('reads three columns whose baselines do not align', () => {
     const lines = [
       ...createColumn('words in the first column', 0.05, 0.314),
       ...createColumn('words in the second column', 0.35, 0.3),
@@ -201,7 +201,7 @@ describe('columns', () => {
     expect(arrangeTexts([...lines].reverse())).toEqual(getTexts(lines));
   });
 
-  it('reads the left column first when it starts below a picture', () => {
+  test('reads the left column first when it starts below a picture', () => {
     const lines = [
       ...createColumn('words in the left column', 0.1, 0.412),
       ...createColumn('words in the right column', 0.5, 0.3, 8),
@@ -210,7 +210,7 @@ describe('columns', () => {
     expect(arrangeTexts(lines)).toEqual(getTexts(lines));
   });
 
-  it('reads the right column of Hebrew prose first', () => {
+  test('reads the right column of Hebrew prose first', () => {
     const lines = [
       ...createColumn('מילים בעמודה הימנית', 0.55, 0.3),
       ...createColumn('מילים בעמודה השמאלית', 0.2, 0.3),
@@ -219,7 +219,7 @@ describe('columns', () => {
     expect(arrangeTexts([...lines].reverse())).toEqual(getTexts(lines));
   });
 
-  it('finds columns of Chinese prose, which has no spaces', () => {
+  test('finds columns of Chinese prose, which has no spaces', () => {
     const lines = [
       ...createColumn('这是左边一栏里的文字', 0.1, 0.3),
       ...createColumn('这是右边一栏里的文字', 0.5, 0.3),

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 import * as fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { readPhotoText } from '@/services/recognition/readPhotoText';
 import { planTiles } from '@/services/recognition/tiles/planTiles';
@@ -55,7 +55,7 @@ function readTiledImage(width: number, height: number, printedLines: PrintedLine
 }
 
 describe('planTiles', () => {
-  it.each([3300, 8000, 30_000, 1_000_000])('covers a height of %d with overlaps', (height) => {
+  test.each([3300, 8000, 30_000, 1_000_000])('covers a height of %d with overlaps', (height) => {
     const tiles = planTiles(1080, height);
     const overlaps = tiles.slice(1).map((tile, index) => tiles[index].y + tile.h - tile.y);
 
@@ -64,13 +64,13 @@ describe('planTiles', () => {
     expect(Math.min(...overlaps) * height).toBeGreaterThan(250);
   });
 
-  it('limits the tile count', () => {
+  test('limits the tile count', () => {
     expect(planTiles(1080, 1_000_000)).toHaveLength(48);
   });
 });
 
 describe('tiled reading', () => {
-  it('reads each line of a tall screenshot once, wherever the seams are', async () => {
+  test('reads each line of a tall screenshot once, wherever the seams are', async () => {
     await fc.assert(
       fc.asyncProperty(fc.integer({ min: 3300, max: 20_000 }), async (height) => {
         const lines = range(10, height - LINE_HEIGHT, 55).map((top, index) => ({
@@ -87,13 +87,13 @@ describe('tiled reading', () => {
     );
   });
 
-  it('keeps identical lines that the image repeats', async () => {
+  test('keeps identical lines that the image repeats', async () => {
     const lines = range(100).map((index) => ({ text: 'OK', left: 40, top: index * 55 }));
 
     expect((await readTiledImage(1080, 6000, lines)).lines).toHaveLength(100);
   });
 
-  it('reads a line of a panorama once, however many seams it crosses', async () => {
+  test('reads a line of a panorama once, however many seams it crosses', async () => {
     await fc.assert(
       fc.asyncProperty(
         fc.integer({ min: 0, max: 4000 }),
@@ -110,7 +110,7 @@ describe('tiled reading', () => {
     );
   });
 
-  it('returns boxes relative to the whole image', async () => {
+  test('returns boxes relative to the whole image', async () => {
     const { lines } = await readTiledImage(1000, 10_000, [{ text: 'Total', left: 100, top: 7500 }]);
 
     expect([lines[0].x, lines[0].y, lines[0].w, lines[0].h]).toEqual(
@@ -120,7 +120,7 @@ describe('tiled reading', () => {
 });
 
 describe('spliceTexts', () => {
-  it.each([
+  test.each([
     ['in order', 'the quick bro', 'ick brown fox', 7 / 13, 'the quick brown fox'],
     ['in reverse order', 'ick brown fox', 'the quick bro', 7 / 13, 'the quick brown fox'],
     ['of which one contains the other', 'quick', 'the quick fox', 1, 'the quick fox'],
@@ -131,14 +131,14 @@ describe('spliceTexts', () => {
     expect(spliceTexts(first, second, overlapRatio)).toBe(expectedText);
   });
 
-  it('joins long readings that differ in several characters', () => {
+  test('joins long readings that differ in several characters', () => {
     const first = 'Goods sold are not refundable. Thank you and please come again';
     const second = 'Goods sold are n0t refundable, Thank you anb please come again';
 
     expect(spliceTexts(first, second, 1)).toBe(first);
   });
 
-  it('rejects unrelated texts', () => {
+  test('rejects unrelated texts', () => {
     expect(spliceTexts('Sourdough bread', 'Olive oil 8.50', 1)).toBeNull();
   });
 });

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { validateDetections } from '@/services/recognition/detection/validateDetections';
 import type { DetectedItemKind } from '@/types/textRecognizer';
@@ -15,7 +15,7 @@ function listValidValues(kind: DetectedItemKind, markedText: string) {
 }
 
 describe('phone numbers', () => {
-  it.each([
+  test.each([
     '[(415) 555-0132]',
     '[415.555.0132]',
     '[555-0132]',
@@ -57,7 +57,7 @@ describe('phone numbers', () => {
     expect(listValidValues('phone', markedText)).toHaveLength(1);
   });
 
-  it.each([
+  test.each([
     '[28/03/2018]',
     '[28.03.2018]',
     '[03-28-18]',
@@ -96,14 +96,14 @@ describe('phone numbers', () => {
     expect(listValidValues('phone', markedText)).toEqual([]);
   });
 
-  it('applies one label to a list of numbers', () => {
+  test('applies one label to a list of numbers', () => {
     expect(listValidValues('phone', 'Tel: [0360571377] / [0360571378]')).toEqual([
       '0360571377',
       '0360571378',
     ]);
   });
 
-  it('keeps the first spelling of a repeated number', () => {
+  test('keeps the first spelling of a repeated number', () => {
     expect(listValidValues('phone', '[(415) 555-0132]\n[415-555-0132]')).toEqual([
       '(415) 555-0132',
     ]);
@@ -111,7 +111,7 @@ describe('phone numbers', () => {
 });
 
 describe('links', () => {
-  it.each([
+  test.each([
     'https://example.com/a?b=c#d',
     'HTTP://EXAMPLE.COM',
     'www.example.co.uk',
@@ -124,7 +124,7 @@ describe('links', () => {
     expect(listValidValues('link', `[${link}]`)).toEqual([link]);
   });
 
-  it.each([
+  test.each([
     'javascript:alert(1)',
     'file:///private/index.db',
     'ftp://example.com',
@@ -141,37 +141,37 @@ describe('links', () => {
     expect(listValidValues('link', `[${link}]`)).toEqual([]);
   });
 
-  it('ignores the scheme, the host case and a final slash in a repeat', () => {
+  test('ignores the scheme, the host case and a final slash in a repeat', () => {
     expect(listValidValues('link', '[www.Example.com] [http://example.com/]')).toEqual([
       'www.Example.com',
     ]);
   });
 
-  it('keeps links whose paths differ only in case', () => {
+  test('keeps links whose paths differ only in case', () => {
     expect(listValidValues('link', '[example.com/aB] [example.com/Ab]')).toHaveLength(2);
   });
 });
 
 describe('addresses', () => {
-  it('joins the lines of an address with commas', () => {
+  test('joins the lines of an address with commas', () => {
     expect(listValidValues('address', '[12 Mill Lane,\nLeeds\nLS1 4DY]')).toEqual([
       '12 Mill Lane, Leeds, LS1 4DY',
     ]);
   });
 
-  it('ignores case and punctuation in a repeat', () => {
+  test('ignores case and punctuation in a repeat', () => {
     expect(listValidValues('address', '[12 Mill Lane, Leeds] [12 MILL LANE LEEDS]')).toEqual([
       '12 Mill Lane, Leeds',
     ]);
   });
 
-  it('rejects an address without letters', () => {
+  test('rejects an address without letters', () => {
     expect(listValidValues('address', '[44300]')).toEqual([]);
   });
 });
 
 describe('ranges', () => {
-  it.each([
+  test.each([
     [-1, 5],
     [0, 12],
     [5, 5],
@@ -184,7 +184,7 @@ describe('ranges', () => {
     expect(validateDetections([detection], 'example.com')).toEqual([]);
   });
 
-  it('drops a phone number inside a link', () => {
+  test('drops a phone number inside a link', () => {
     const text = 'example.com/415-555-0132';
     const phone = { kind: 'phone' as const, value: '415-555-0132', start: 12, end: 24 };
     const link = { kind: 'link' as const, value: text, start: 0, end: 24 };

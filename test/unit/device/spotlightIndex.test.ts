@@ -1,5 +1,5 @@
 import type { SpotlightModule } from '@modules/spotlight';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
 import { createSpotlightIndex } from '@/device/spotlightIndex';
 
@@ -12,7 +12,7 @@ async function indexText(text: string) {
 }
 
 describe('a Spotlight item', () => {
-  it('has the asset id as its identifier, and a summary on one line', async () => {
+  test('has the asset id as its identifier, and a summary on one line', async () => {
     expect(await indexText('Receipt\nMilk 1.20')).toEqual({
       identifier: 'ph://A1',
       title: 'Receipt',
@@ -22,13 +22,13 @@ describe('a Spotlight item', () => {
     });
   });
 
-  it('truncates the summary without splitting a surrogate pair', async () => {
+  test('truncates the summary without splitting a surrogate pair', async () => {
     const item = await indexText(`a${'𠮷'.repeat(300)}`);
 
     expect(item.summary).toBe(`a${'𠮷'.repeat(199)}`);
   });
 
-  it('keeps all of a long text searchable', async () => {
+  test('keeps all of a long text searchable', async () => {
     const text = 'word '.repeat(300);
 
     expect((await indexText(text)).text).toBe(text);

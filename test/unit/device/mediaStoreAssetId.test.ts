@@ -1,11 +1,11 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { findMediaStoreAssetId } from '@/device/launch/mediaStoreAssetId';
 
 const ASSET_ID = 'content://media/external/images/media/42';
 
 describe('findMediaStoreAssetId', () => {
-  it.each([
+  test.each([
     ASSET_ID,
     `${ASSET_ID}?requireOriginal=1`,
     'content://media/external_primary/images/media/42',
@@ -17,7 +17,7 @@ describe('findMediaStoreAssetId', () => {
     expect(findMediaStoreAssetId(contentUri)).toBe(ASSET_ID);
   });
 
-  it.each([
+  test.each([
     ['the internal volume', 'content://media/internal/images/media/42'],
     ['a video', 'content://media/external/video/media/42'],
     ['a thumbnail', `${ASSET_ID}/thumbnail`],

@@ -1,7 +1,7 @@
 import initializeSqlite, { type Sqlite3Static } from '@sqlite.org/sqlite-wasm';
 import { delay } from 'es-toolkit';
 import type { SQLiteDatabase } from 'expo-sqlite';
-import { beforeAll, describe, expect, it, vi } from 'vitest';
+import { beforeAll, describe, expect, test, vi } from 'vitest';
 
 import { createDeviceDatabaseFile } from '@/device/database/databaseFile';
 import { createAppServices } from '@/services/createAppServices';
@@ -71,7 +71,7 @@ async function openDeviceDatabase(platform: 'ios' | 'android' = 'ios') {
 }
 
 describe('the index file', () => {
-  it('is not opened again until the previous connection is closed', async () => {
+  test('is not opened again until the previous connection is closed', async () => {
     const { file, database, events } = await openDeviceDatabase('android');
 
     const reopening = file.open().then(() => events.push('reopen'));
@@ -82,7 +82,7 @@ describe('the index file', () => {
     expect(events).toEqual(['close', 'reopen']);
   });
 
-  it('is opened in the prepared directory, leaving FTS5 to finalize its statements', async () => {
+  test('is opened in the prepared directory, leaving FTS5 to finalize its statements', async () => {
     const { openDatabaseAsync } = await openDeviceDatabase();
 
     expect(openDatabaseAsync).toHaveBeenCalledWith(
@@ -92,7 +92,7 @@ describe('the index file', () => {
     );
   });
 
-  it('supports a scan and a search within one year', async () => {
+  test('supports a scan and a search within one year', async () => {
     const { file, database } = await openDeviceDatabase();
     await database.close();
     const photos = [2024, 2025, 2026].map((year) =>
@@ -108,7 +108,7 @@ describe('the index file', () => {
     expect(hits).toMatchObject([{ assetId: 'from-2025' }]);
   });
 
-  it('is deleted with its whole directory', async () => {
+  test('is deleted with its whole directory', async () => {
     const { file, database, events } = await openDeviceDatabase('android');
     await database.close();
 
@@ -119,7 +119,7 @@ describe('the index file', () => {
 });
 
 describe('parameters', () => {
-  it.each<[string, SqlValue[], SqlValue]>([
+  test.each<[string, SqlValue[], SqlValue]>([
     ['typeof(?)', [2 ** 46], 'integer'],
     ['?', [Number.MAX_SAFE_INTEGER], Number.MAX_SAFE_INTEGER],
     ['?', [-33.86], -33.86],
@@ -141,7 +141,7 @@ describe('parameters', () => {
     expect(Object.values(row)).toEqual([expectedValue]);
   });
 
-  it('stores an integer in a TEXT column without a fraction', async () => {
+  test('stores an integer in a TEXT column without a fraction', async () => {
     const { database } = await openDeviceDatabase();
 
     await database.execute('INSERT INTO note VALUES (?)', [5]);
@@ -151,7 +151,7 @@ describe('parameters', () => {
 });
 
 describe('the background task', () => {
-  it('covers a single write', async () => {
+  test('covers a single write', async () => {
     const { database, events } = await openDeviceDatabase();
 
     await database.execute(INSERT_SQL);
@@ -159,7 +159,7 @@ describe('the background task', () => {
     expect(events).toEqual(['begin task', INSERT_SQL, 'end task']);
   });
 
-  it('covers a transaction from BEGIN to COMMIT', async () => {
+  test('covers a transaction from BEGIN to COMMIT', async () => {
     const { database, events } = await openDeviceDatabase();
 
     await database.runTransaction((transaction) => transaction.execute(INSERT_SQL));
@@ -167,7 +167,7 @@ describe('the background task', () => {
     expect(events).toEqual(['begin task', 'BEGIN IMMEDIATE', INSERT_SQL, 'COMMIT', 'end task']);
   });
 
-  it('covers the rollback of a failed transaction', async () => {
+  test('covers the rollback of a failed transaction', async () => {
     const { database, events } = await openDeviceDatabase();
 
     const result = database.runTransaction(() => Promise.reject(new Error('Simulated failure')));
@@ -176,7 +176,7 @@ describe('the background task', () => {
     expect(events).toEqual(['begin task', 'BEGIN IMMEDIATE', 'ROLLBACK', 'end task']);
   });
 
-  it('ends after a failed write', async () => {
+  test('ends after a failed write', async () => {
     const { database, events } = await openDeviceDatabase();
 
     await expect(database.execute('INSERT INTO note VALUES (NULL)')).rejects.toThrow('NOT NULL');
@@ -184,7 +184,7 @@ describe('the background task', () => {
     expect(events.at(-1)).toBe('end task');
   });
 
-  it.each(['DELETE FROM note RETURNING text', 'PRAGMA wal_checkpoint(TRUNCATE)'])(
+  test.each(['DELETE FROM note RETURNING text', 'PRAGMA wal_checkpoint(TRUNCATE)'])(
     'covers the query %j',
     async (sql) => {
       const { database, events } = await openDeviceDatabase();
@@ -195,7 +195,7 @@ describe('the background task', () => {
     },
   );
 
-  it('covers closing the connection', async () => {
+  test('covers closing the connection', async () => {
     const { database, events } = await openDeviceDatabase();
 
     await database.close();
@@ -203,7 +203,7 @@ describe('the background task', () => {
     expect(events).toEqual(['begin task', 'close', 'end task']);
   });
 
-  it('is not started for a read', async () => {
+  test('is not started for a read', async () => {
     const { database, events } = await openDeviceDatabase();
 
     await database.queryRows('SELECT text FROM note');
@@ -211,7 +211,7 @@ describe('the background task', () => {
     expect(events).toEqual(['SELECT text FROM note']);
   });
 
-  it('is not started on Android', async () => {
+  test('is not started on Android', async () => {
     const { database, events } = await openDeviceDatabase('android');
 
     await database.execute(INSERT_SQL);

@@ -1,7 +1,7 @@
 import type { IntentRequest, LaunchIntentsModule } from '@modules/launch-intents';
 import type { SpotlightModule, SpotlightRequest } from '@modules/spotlight';
 import type { EmitterSubscription } from 'react-native';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
 import { createLaunchRequestSource } from '@/device/launch/launchRequestSource';
 import type { LaunchRequest, LaunchRequestSource } from '@/types/system';
@@ -58,7 +58,7 @@ function collectRequests(source: LaunchRequestSource) {
 }
 
 describe('a link', () => {
-  it('is delivered on a cold start', () => {
+  test('is delivered on a cold start', () => {
     const { source, urlStore } = createSource('android');
 
     urlStore.put(SEARCH_URL);
@@ -66,7 +66,7 @@ describe('a link', () => {
     expect(collectRequests(source).requests).toEqual([{ type: 'url', url: SEARCH_URL }]);
   });
 
-  it('is delivered each time that it is opened', () => {
+  test('is delivered each time that it is opened', () => {
     const { source, urlStore } = createSource('android');
     const { requests } = collectRequests(source);
 
@@ -76,7 +76,7 @@ describe('a link', () => {
     expect(requests).toHaveLength(2);
   });
 
-  it('is not replayed to a later subscriber', () => {
+  test('is not replayed to a later subscriber', () => {
     const { source, urlStore } = createSource('android');
     urlStore.put(SEARCH_URL);
 
@@ -85,7 +85,7 @@ describe('a link', () => {
     expect(collectRequests(source).requests).toEqual([]);
   });
 
-  it('never becomes an image request', () => {
+  test('never becomes an image request', () => {
     const { source, urlStore } = createSource('android');
     const url = 'content://media/external/images/media/42';
 
@@ -96,7 +96,7 @@ describe('a link', () => {
 });
 
 describe('a Spotlight request', () => {
-  it('is delivered on a cold start', () => {
+  test('is delivered on a cold start', () => {
     const { source, requestStore } = createSource('ios');
 
     requestStore.put(PHOTO_REQUEST);
@@ -104,7 +104,7 @@ describe('a Spotlight request', () => {
     expect(collectRequests(source).requests).toEqual([PHOTO_REQUEST]);
   });
 
-  it('is delivered on a warm start', () => {
+  test('is delivered on a warm start', () => {
     const { source, requestStore } = createSource('ios');
     const { requests } = collectRequests(source);
 
@@ -113,7 +113,7 @@ describe('a Spotlight request', () => {
     expect(requests).toEqual([{ type: 'search', query: 'gate+b12' }]);
   });
 
-  it('is held between two subscriptions', () => {
+  test('is held between two subscriptions', () => {
     const { source, requestStore } = createSource('ios');
     collectRequests(source).unsubscribe();
 
@@ -124,7 +124,7 @@ describe('a Spotlight request', () => {
 });
 
 describe('an intent', () => {
-  it('delivers selected text as one line', () => {
+  test('delivers selected text as one line', () => {
     const { source, requestStore } = createSource('android');
 
     requestStore.put({ type: 'search', query: ' boarding\r\npass\u00A0B12 ' });
@@ -134,7 +134,7 @@ describe('an intent', () => {
     ]);
   });
 
-  it('delivers the cached copy of an image, with the asset id of its source', () => {
+  test('delivers the cached copy of an image, with the asset id of its source', () => {
     const { source, requestStore } = createSource('android');
     const size = { width: 3000, height: 4000 };
     const fileUri = 'file:///cache/shared-image/1';
@@ -152,7 +152,7 @@ describe('an intent', () => {
 });
 
 describe('returnToSender', () => {
-  it('calls the native module on Android', async () => {
+  test('calls the native module on Android', async () => {
     const { source, nativeModule } = createSource('android');
 
     await source.returnToSender();
@@ -160,7 +160,7 @@ describe('returnToSender', () => {
     expect(nativeModule.returnToSender).toHaveBeenCalledOnce();
   });
 
-  it('rejects on iOS', async () => {
+  test('rejects on iOS', async () => {
     await expect(createSource('ios').source.returnToSender()).rejects.toThrow('only available');
   });
 });
