@@ -1,13 +1,6 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { isEqual } from 'es-toolkit';
-import {
-  useCallback,
-  useDeferredValue,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  type ReactElement,
-} from 'react';
+import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, type ReactElement } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
@@ -34,13 +27,26 @@ type ResultGridProps = {
 const getRowKey = (row: ResultRow): string => row.key;
 const getRowType = (row: ResultRow): string => row.type;
 
+function revealPhoto(list: FlashListRef<ResultRow>, assetId: string): void {
+  const index = (list.props.data ?? []).findIndex(
+    (row) => row.type === 'tiles' && row.hits.some((hit) => hit.assetId === assetId),
+  );
+  // computeVisibleIndices throws before the list's first layout.
+  if (index === -1 || !list.getLayout(index)) return;
+  const { startIndex, endIndex } = list.computeVisibleIndices();
+  if (index < startIndex || index > endIndex) {
+    void list.scrollToIndex({ index, animated: true, viewPosition: 0.5 });
+  }
+}
+
 export function ResultGrid({ width, activeAssetId, onOpenPhoto }: ResultGridProps): ReactElement {
   const listRef = useRef<FlashListRef<ResultRow>>(null);
-  // Deferred, so that React can interrupt the grid's render for the next keystroke.
-  const request = useDeferredValue(useSearchStore((state) => state.request));
+  // Never defer these: FlashList mutates its layouts during a render, and throws if React
+  // interrupts that render.
+  const request = useSearchStore((state) => state.request);
   const { query } = request;
-  const matches = useDeferredValue(useSearchStore((state) => state.matches.hits));
-  const closeMatches = useDeferredValue(useSearchStore((state) => state.closeMatches.hits));
+  const matches = useSearchStore((state) => state.matches.hits);
+  const closeMatches = useSearchStore((state) => state.closeMatches.hits);
   const layout = useMemo(() => getGridLayout(width), [width]);
   const rows = useMemo(
     () => buildResultRows(matches, closeMatches, layout.columnCount),
@@ -54,6 +60,11 @@ export function ResultGrid({ width, activeAssetId, onOpenPhoto }: ResultGridProp
     displayedRequestRef.current = request;
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [request]);
+
+  // Follows the open photo when the pane steps to a result that is off screen.
+  useEffect(() => {
+    if (listRef.current && activeAssetId !== null) revealPhoto(listRef.current, activeAssetId);
+  }, [activeAssetId]);
 
   const renderRow = useCallback<ListRenderItem<ResultRow>>(
     ({ item: row }) =>
