@@ -1,5 +1,5 @@
-import { useCallback, useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ResultActionSheet } from '@/components/actions/ResultActionSheet';
@@ -7,35 +7,21 @@ import { PhotoDetailPane } from '@/components/photo/PhotoDetailPane';
 import { HomeHeader } from '@/components/search/HomeHeader';
 import { HomeToolbar } from '@/components/search/HomeToolbar';
 import { ResultGrid } from '@/components/search/ResultGrid';
-import { useLibraryStore, useStores } from '@/hooks/appContext';
+import { useLibraryStore } from '@/hooks/appContext';
 import { useAppLayout } from '@/hooks/useAppLayout';
-import { listResultIds } from '@/stores/searchStore';
+import { useOpenResult } from '@/hooks/useOpenResult';
 import type { ScreenProps } from '@/types/navigation';
 
 const PANE_WIDTH_RATIO = 0.4;
 
-export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
-  const stores = useStores();
+export function HomeScreen({ navigation, route }: ScreenProps<'Home'>): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
   const { width, isSplitView } = useAppLayout();
   const hasPane = useLibraryStore((state) => state.counts.withText > 0) && isSplitView;
-  const [paneAssetId, setPaneAssetId] = useState<string | null>(null);
+  const paneAssetId = route.params?.paneAssetId ?? null;
   const paneWidth = hasPane ? Math.round(width * PANE_WIDTH_RATIO) : 0;
   const paddingRight = hasPane ? 0 : right;
-
-  const openPhoto = useCallback(
-    (assetId: string) => {
-      Keyboard.dismiss();
-      if (hasPane) {
-        setPaneAssetId(assetId);
-        return;
-      }
-      const searchState = stores.search.getState();
-      const assetIds = listResultIds(searchState);
-      navigation.navigate('PhotoDetail', { assetId, assetIds, query: searchState.request.query });
-    },
-    [hasPane, navigation, stores],
-  );
+  const openPhoto = useOpenResult(hasPane, paneAssetId);
 
   return (
     <View style={styles.screen}>
@@ -49,7 +35,11 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
         <HomeToolbar />
       </View>
       {hasPane && (
-        <PhotoDetailPane width={paneWidth} assetId={paneAssetId} onChangePhoto={setPaneAssetId} />
+        <PhotoDetailPane
+          width={paneWidth}
+          assetId={paneAssetId}
+          onChangePhoto={(assetId) => navigation.setParams({ paneAssetId: assetId })}
+        />
       )}
       <ResultActionSheet />
     </View>

@@ -15,7 +15,8 @@ export type GuidePageId =
   | 'troubleshooting';
 
 export type RootStackParams = {
-  Home: undefined;
+  /** `paneAssetId` is the photo that is open beside the results on a wide screen. */
+  Home: { paneAssetId: string | null } | undefined;
   ScanSetup: { scope: ScanScope } | undefined;
   AlbumPicker: undefined;
   ScanProgress: undefined;

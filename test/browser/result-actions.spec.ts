@@ -92,7 +92,10 @@ test.describe('with five matches and a close match', () => {
     await page.mouse.up();
 
     await expect(getHeading(page, '4 selected')).toBeVisible();
-    await expect(getTiles(page).filter({ hasText: 'Receipt 0' })).not.toBeChecked();
+    await expect(getTiles(page).filter({ hasText: 'Receipt 0' })).toHaveAttribute(
+      'aria-pressed',
+      'false',
+    );
   });
 
   test('a keyword of 65 characters is refused and stays in the field', async ({ page }) => {

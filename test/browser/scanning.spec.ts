@@ -142,6 +142,12 @@ test('limited access shows the banner and hides the other photos', async ({ page
   await expect(getTiles(page)).toHaveText([/PARKING/]);
 });
 
+test('limited access without any photo points to Change selection', async ({ page }) => {
+  await launchApp(page, { photos: MIXED_PHOTOS, access: 'limited', limitedAssetIds: [] });
+
+  await expect(page.getByText('Tap Change selection to choose photos.')).toBeVisible();
+});
+
 test('a deleted photo is gone from the results after a relaunch', async ({ page }) => {
   const note = createPhoto('note', 2, ['Note']);
   await launchScannedApp(page, { photos: [CAFE_RECEIPT, note] });

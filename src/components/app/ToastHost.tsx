@@ -5,17 +5,14 @@ import { Snackbar } from 'react-native-paper';
 import { AppText } from '@/components/ui/AppText';
 import { useToastStore } from '@/hooks/appContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useAppLayout } from '@/hooks/useAppLayout';
 import { GUTTER, RADII } from '@/styles/metrics';
 
-const MAX_TOAST_WIDTH = 320;
 const TOAST_DURATION_MS = 4000;
-/** Clears the toolbars and footer buttons. */
-const BOTTOM_OFFSET = 84;
+/** Clears the toolbars, the footer buttons and the line selection bar. */
+const BOTTOM_OFFSET = 136;
 
 export function ToastHost(): ReactElement {
   const { toastId, message, isVisible, hideToast } = useToastStore((state) => state);
-  const width = Math.min(MAX_TOAST_WIDTH, useAppLayout().width - 2 * GUTTER);
   useAnnouncement(isVisible ? message : null);
 
   return (
@@ -28,7 +25,8 @@ export function ToastHost(): ReactElement {
         elevation={0}
         pointerEvents="none"
         wrapperStyle={styles.wrapper}
-        style={[styles.toast, { width }]}
+        style={styles.toast}
+        contentStyle={styles.content}
         onDismiss={hideToast}
       >
         <AppText variant="rowTitle" color="canvas" isCentered>
@@ -42,5 +40,7 @@ export function ToastHost(): ReactElement {
 const styles = StyleSheet.create({
   host: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   wrapper: { bottom: BOTTOM_OFFSET, alignItems: 'center' },
-  toast: { borderRadius: RADII.thumbnail },
+  toast: { marginHorizontal: GUTTER, borderRadius: RADII.thumbnail },
+  // Sizes the toast to its message. At full width it looks like a button.
+  content: { flex: -1 },
 });

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ChipScroller } from '@/components/ui/ChipScroller';
 import { Sheet } from '@/components/ui/Sheet';
@@ -13,13 +14,16 @@ import type { Detection } from '@/types/textRecognizer';
 
 import { DETECTED_ITEM_KINDS } from './detectedItemKinds';
 
+/** A chip omits the scheme to leave room for the host. The sheet shows the whole link. */
+const WEB_SCHEME = /^https?:\/\//;
+
 type DetectedItemSheetProps = { item: Detection; canOpen: boolean; onClose: () => void };
 
 function DetectedItemSheet({ item, canOpen, onClose }: DetectedItemSheetProps): ReactElement {
   const { textActions } = useServices();
   const runWithToast = useRunWithToast();
   const copyText = useCopyText();
-  const { icon, actionLabel, failure } = DETECTED_ITEM_KINDS[item.kind];
+  const { icon, name, actionLabel, failure } = DETECTED_ITEM_KINDS[item.kind];
 
   function openItem(): Promise<void> {
     onClose();
@@ -32,7 +36,10 @@ function DetectedItemSheet({ item, canOpen, onClose }: DetectedItemSheetProps): 
   }
 
   return (
-    <Sheet title={item.value} onClose={onClose}>
+    <Sheet title={name} onClose={onClose}>
+      <AppText selectable variant="body">
+        {item.value}
+      </AppText>
       {canOpen && <Button label={actionLabel} icon={icon} variant="accent" onPress={openItem} />}
       <Button label="Copy" icon="content-copy" variant="neutral" onPress={copyItem} />
     </Sheet>
@@ -57,7 +64,7 @@ export function DetectedItemChips({ items }: { items: Detection[] }): ReactEleme
             key={`${item.kind}:${item.start}`}
             testID={`${item.kind}-chip`}
             aria-label={`${DETECTED_ITEM_KINDS[item.kind].name} ${item.value}`}
-            label={item.value}
+            label={item.value.replace(WEB_SCHEME, '')}
             icon={DETECTED_ITEM_KINDS[item.kind].icon}
             variant="tonal"
             isCompact

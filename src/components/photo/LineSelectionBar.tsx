@@ -11,6 +11,13 @@ import { formatCount } from '@/utils/formatting';
 
 import type { LineSelection } from './useLineSelection';
 
+const LEADING_LABEL = /^\S+:\s+/;
+
+/** The words of `line`, without a label such as "Password:" that would push its value off screen. */
+function listCopyableWords(line: string): string[] {
+  return uniq(line.replace(LEADING_LABEL, '').split(/\s+/)).filter((word) => word !== line);
+}
+
 type LineSelectionBarProps = { lines: Snippet[]; selection: LineSelection };
 
 export function LineSelectionBar({ lines, selection }: LineSelectionBarProps): ReactElement {
@@ -19,7 +26,7 @@ export function LineSelectionBar({ lines, selection }: LineSelectionBarProps): R
     .filter((_line, index) => selection.selectedIndexes.has(index))
     .map((line) => line.text);
   // iOS selects a text view only as a whole, so a single word such as a password gets a button.
-  const words = selectedTexts.length === 1 ? uniq(selectedTexts[0].split(/\s+/)) : [];
+  const words = selectedTexts.length === 1 ? listCopyableWords(selectedTexts[0]) : [];
 
   return (
     <View style={styles.bar}>
@@ -31,18 +38,17 @@ export function LineSelectionBar({ lines, selection }: LineSelectionBarProps): R
           isCompact
           onPress={() => copyText(selectedTexts.join('\n'))}
         />
-        {words.length > 1 &&
-          words.map((word) => (
-            <Button
-              key={word}
-              aria-label={`Copy ${word}`}
-              label={word}
-              icon="content-copy"
-              variant="tonal"
-              isCompact
-              onPress={() => copyText(word)}
-            />
-          ))}
+        {words.map((word) => (
+          <Button
+            key={word}
+            aria-label={`Copy ${word}`}
+            label={word}
+            icon="content-copy"
+            variant="tonal"
+            isCompact
+            onPress={() => copyText(word)}
+          />
+        ))}
       </ChipScroller>
     </View>
   );

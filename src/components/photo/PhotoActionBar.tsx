@@ -74,7 +74,7 @@ export function PhotoActionBar({ detail }: { detail: PhotoDetail }): ReactElemen
       {isDateDialogOpen && (
         <ConfirmDialog
           title={formatDateTime(createdAt)}
-          message="Photos cannot be opened at one photo on this device. Look for this date in your library."
+          message="Wordlight can open the Photos app, but cannot jump to this photo. Look for this date in your library."
           confirmLabel="Open Photos"
           onConfirm={openInPhotos}
           onClose={() => setIsDateDialogOpen(false)}

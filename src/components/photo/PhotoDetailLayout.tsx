@@ -7,6 +7,8 @@ import { useAppLayout } from '@/hooks/useAppLayout';
 import { GUTTER, RADII } from '@/styles/metrics';
 import { createStylesHook } from '@/styles/theme';
 
+import { useTextPanelLayout } from './useTextPanelLayout';
+
 type PhotoDetailLayoutProps = {
   isPane: boolean;
   controls: ReactNode;
@@ -27,6 +29,7 @@ export function PhotoDetailLayout({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width, height } = useAppLayout();
+  const { isCompact } = useTextPanelLayout();
   const [isExpandRequested, setIsExpandRequested] = useState(false);
   const isExpanded = isExpandRequested && photo !== null;
   const isSideBySide = !isPane && width > height;
@@ -60,6 +63,7 @@ export function PhotoDetailLayout({
           styles.panel,
           { paddingBottom: Math.max(insets.bottom, 4), paddingRight: insets.right },
           isSideBySide && styles.sidePanel,
+          isCompact && !isSideBySide && styles.tallPanel,
           isExpanded && styles.hiddenPanel,
         ]}
       >
@@ -89,6 +93,7 @@ const useStyles = createStylesHook((colors) => ({
     borderTopRightRadius: RADII.card,
     backgroundColor: colors.elevated,
   },
+  tallPanel: { flex: 1.35 },
   sidePanel: { maxWidth: 480, borderTopRightRadius: 0 },
   hiddenPanel: { display: 'none' },
   panelContent: { flex: 1, paddingHorizontal: GUTTER },

@@ -1,9 +1,10 @@
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { StatusMessage } from '@/components/ui/StatusMessage';
 import { useSearchStore } from '@/hooks/appContext';
+import { useFocusRestoration } from '@/hooks/useFocusRestoration';
 import { listResultIds } from '@/stores/searchStore';
 import { RADII } from '@/styles/metrics';
 import { createStylesHook } from '@/styles/theme';
@@ -28,11 +29,18 @@ export function PhotoDetailPane({
   const matches = useSearchStore((state) => state.matches);
   const closeMatches = useSearchStore((state) => state.closeMatches);
   const assetIds = useMemo(() => listResultIds({ matches, closeMatches }), [matches, closeMatches]);
+  const isOpen = assetId !== null && assetIds.includes(assetId);
+  useFocusRestoration(isOpen);
+
+  // Otherwise a photo that left the results would reopen by itself on a later query.
+  useEffect(() => {
+    if (assetId !== null && !isOpen) onChangePhoto(null);
+  }, [assetId, isOpen, onChangePhoto]);
 
   return (
     // Starts below the status bar, whose dark icons would be invisible on the black viewer.
     <View style={[styles.pane, { width, marginTop: insets.top + 12 }]}>
-      {assetId !== null && assetIds.includes(assetId) ? (
+      {isOpen ? (
         <PhotoDetailView
           isPane
           assetId={assetId}

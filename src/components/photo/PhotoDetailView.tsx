@@ -5,6 +5,7 @@ import { LoadStatus } from '@/components/ui/LoadStatus';
 import { StatusMessage } from '@/components/ui/StatusMessage';
 import { useServices } from '@/hooks/appContext';
 import { useIndexedValue } from '@/hooks/useIndexedValue';
+import { useInitialFocus } from '@/hooks/useInitialFocus';
 import { splitIntoLines } from '@/utils/textSegments';
 
 import { PhotoActionBar } from './PhotoActionBar';
@@ -35,11 +36,13 @@ export function PhotoDetailView({
   onClose,
 }: PhotoDetailViewProps): ReactElement {
   const { photos, search } = useServices();
+  const backButtonRef = useInitialFocus();
   const [areBoxesVisible, setAreBoxesVisible] = useState(true);
   const result = useIndexedValue(
     useCallback(() => photos.getPhotoDetail(assetId), [photos, assetId]),
   );
-  const detail = result.status === 'ready' ? result.value : undefined;
+  // The previous photo stays on screen while the next one loads, so that the panel does not flash.
+  const detail = result.value;
   const text = detail?.scan?.text ?? '';
   const lines = useMemo(
     () => splitIntoLines(text, search.findHighlights(query, text)),
@@ -56,7 +59,13 @@ export function PhotoDetailView({
 
   const controls = (
     <>
-      <IconButton isOverPhoto icon="arrow-left" label="Back" onPress={onClose} />
+      <IconButton
+        ref={backButtonRef}
+        isOverPhoto
+        icon="arrow-left"
+        label="Back"
+        onPress={onClose}
+      />
       {assetIds.length > 1 && (
         <ResultPager index={resultIndex} count={assetIds.length} onStep={stepResult} />
       )}

@@ -6,6 +6,7 @@ import type { PhotoDetail } from '@/types/library';
 import { formatDateTime } from '@/utils/formatting';
 
 import { DetectedItemChips } from './DetectedItemChips';
+import { useTextPanelLayout } from './useTextPanelLayout';
 
 function describeScan({ scan, isEditedSinceScan }: PhotoDetail): string | null {
   if (!scan) return 'This photo has not been scanned. Tap Rescan to read it.';
@@ -16,14 +17,15 @@ function describeScan({ scan, isEditedSinceScan }: PhotoDetail): string | null {
 }
 
 export function PhotoSummary({ detail }: { detail: PhotoDetail }): ReactElement {
+  const { isCompact } = useTextPanelLayout();
   const scanNote = describeScan(detail);
   return (
-    <View style={styles.summary}>
-      <AppText role="heading" variant="sheetTitle">
+    <View style={isCompact ? styles.compactSummary : styles.summary}>
+      <AppText role="heading" variant={isCompact ? 'button' : 'sheetTitle'}>
         {formatDateTime(detail.createdAt)}
       </AppText>
       {scanNote !== null && (
-        <AppText variant="body" color="textSecondary">
+        <AppText variant={isCompact ? 'caption' : 'body'} color="textSecondary">
           {scanNote}
         </AppText>
       )}
@@ -34,4 +36,5 @@ export function PhotoSummary({ detail }: { detail: PhotoDetail }): ReactElement 
 
 const styles = StyleSheet.create({
   summary: { gap: 10, paddingTop: 20, paddingBottom: 12 },
+  compactSummary: { gap: 6, paddingTop: 16, paddingBottom: 8 },
 });

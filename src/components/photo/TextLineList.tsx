@@ -1,28 +1,24 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { noop } from 'es-toolkit';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { HighlightedText } from '@/components/ui/HighlightedText';
 import { Touchable } from '@/components/ui/Touchable';
-import { useAppLayout } from '@/hooks/useAppLayout';
 import { MIN_TOUCH_SIZE, RADII } from '@/styles/metrics';
 import { createStylesHook } from '@/styles/theme';
 import type { Snippet } from '@/types/search';
 
 import { LineSelectionBar } from './LineSelectionBar';
 import type { LineSelection } from './useLineSelection';
-
-/** Below this app height, at normal text size, a pinned header would leave no room for lines. */
-const PINNED_HEADER_MIN_HEIGHT = 760;
+import { useTextPanelLayout } from './useTextPanelLayout';
 
 type TextLineListProps = { header: ReactElement; lines: Snippet[]; selection: LineSelection };
 
 export function TextLineList({ header, lines, selection }: TextLineListProps): ReactElement {
   const styles = useStyles();
   const listRef = useRef<FlashListRef<Snippet>>(null);
-  const { fontScale } = useWindowDimensions();
-  const isHeaderPinned = useAppLayout().height >= PINNED_HEADER_MIN_HEIGHT * fontScale;
+  const { isHeaderPinned } = useTextPanelLayout();
   const { selectedIndexes, lastSelectedIndex, toggleLine } = selection;
 
   function revealLine(index: number, animated: boolean): void {

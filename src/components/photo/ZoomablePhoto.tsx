@@ -1,8 +1,9 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { fitContainer, ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
 
 import { AppText } from '@/components/ui/AppText';
+import { DelayedSpinner } from '@/components/ui/DelayedSpinner';
 import { useLoadStatus } from '@/hooks/useLoadStatus';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { MIN_TOUCH_SIZE } from '@/styles/metrics';
@@ -102,7 +103,7 @@ export function ZoomablePhoto({
         </View>
       </ResumableZoom>
       <View style={styles.statusOverlay}>
-        {status === 'loading' && <ActivityIndicator aria-label="Loading the photo" />}
+        {status === 'loading' && <DelayedSpinner aria-label="Loading the photo" />}
         {status === 'failed' && (
           <AppText variant="body" color="onDark" isCentered>
             This photo cannot be shown.

@@ -11,7 +11,6 @@ import { formatNumber } from '@/utils/formatting';
 import { useScopeCounts } from './useScopeCounts';
 
 const TOTAL_LABEL = 'in this scope';
-const PENDING_LABEL = 'still need scanning';
 /** Below this app height the tiles would cover the scope options. */
 const TILES_MIN_HEIGHT = 760;
 
@@ -19,6 +18,7 @@ export function ScopeCountSummary({ scope }: { scope: ScanScope }): ReactElement
   const { height } = useAppLayout();
   const result = useScopeCounts(scope);
   const counts = result.value;
+  const pendingLabel = counts?.pending === 1 ? 'still needs scanning' : 'still need scanning';
 
   if (result.status === 'failed') {
     return (
@@ -34,7 +34,7 @@ export function ScopeCountSummary({ scope }: { scope: ScanScope }): ReactElement
     return (
       <AnnouncedText variant="label" color="textSecondary" isCentered>
         {counts
-          ? `${formatNumber(counts.total)} ${TOTAL_LABEL}, ${formatNumber(counts.pending)} ${PENDING_LABEL}`
+          ? `${formatNumber(counts.total)} ${TOTAL_LABEL}, ${formatNumber(counts.pending)} ${pendingLabel}`
           : 'Counting…'}
       </AnnouncedText>
     );
@@ -42,7 +42,7 @@ export function ScopeCountSummary({ scope }: { scope: ScanScope }): ReactElement
   return (
     <WrapRow aria-live="polite">
       <StatTile isLarge value={counts?.total} label={TOTAL_LABEL} />
-      <StatTile isLarge value={counts?.pending} label={PENDING_LABEL} color="accent" />
+      <StatTile isLarge value={counts?.pending} label={pendingLabel} color="accent" />
     </WrapRow>
   );
 }

@@ -14,6 +14,9 @@ import { ScanStatusLine } from './ScanStatusLine';
 import { SearchField } from './SearchField';
 import { SelectAllButton } from './SelectAllButton';
 
+/** Below this width, a full-size selection count does not fit beside its button. */
+const LARGE_COUNT_MIN_WIDTH = 375;
+
 /** Keeps its height in selection mode, so that the grid does not move under a drag. */
 export function HomeHeader(): ReactElement {
   const navigation = useAppNavigation();
@@ -22,6 +25,7 @@ export function HomeHeader(): ReactElement {
   const selectedCount = useSelectionStore((state) => state.selectedIds.size);
   const resultCount = useSearchStore(countResults);
   const isSingleRow = isCompactHeight && width > height;
+  const hasSmallCount = isSelecting && width < LARGE_COUNT_MIN_WIDTH;
 
   return (
     <View style={[styles.header, isSingleRow && styles.row]}>
@@ -32,6 +36,7 @@ export function HomeHeader(): ReactElement {
             variant={isCompactHeight ? 'sheetTitle' : 'pageTitle'}
             numberOfLines={1}
             adjustsFontSizeToFit
+            style={hasSmallCount && styles.smallCount}
           >
             {isSelecting ? `${formatNumber(selectedCount)} selected` : 'Wordlight'}
           </AppText>
@@ -64,4 +69,5 @@ const styles = StyleSheet.create({
   header: { gap: 12, paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: 8 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   flexible: { flex: 1 },
+  smallCount: { fontSize: 24 },
 });

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 
 import { HighlightedText } from '@/components/ui/HighlightedText';
 import { Touchable } from '@/components/ui/Touchable';
@@ -37,6 +38,8 @@ export function ResultTile({
   }
 
   function handleLongPress(): void {
+    // The keyboard would cover the selection toolbar.
+    Keyboard.dismiss();
     const { selectedIds, setSelection } = selection.getState();
     setSelection([...selectedIds, hit.assetId]);
   }
@@ -44,8 +47,9 @@ export function ResultTile({
   return (
     <Touchable
       testID="result-tile"
-      role={isSelecting ? 'checkbox' : 'button'}
-      aria-checked={isSelecting ? isSelected : undefined}
+      // Stays a button while selecting: in a browser, a new role would replace it during a touch.
+      accessibilityState={{ selected: isSelected }}
+      aria-pressed={isSelecting ? isSelected : undefined}
       aria-label={`${snippet.text}, ${formatDateTime(hit.createdAt)}`}
       delayLongPress={LONG_PRESS_MS}
       style={{ width: size }}

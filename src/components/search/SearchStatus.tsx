@@ -17,7 +17,19 @@ export function SearchStatus(): ReactElement | null {
   const hasQuery = useSearchStore((state) => state.request.query !== '');
   const refreshResults = useSearchStore((state) => state.refreshResults);
   const isIndexEmpty = useLibraryStore(({ counts }) => counts.scanned + counts.withText === 0);
+  const hasNoPermittedPhotos = useLibraryStore(
+    ({ access, reconciliation, counts }) =>
+      access === 'limited' && reconciliation === 'complete' && counts.total === 0,
+  );
   const isScanActive = useScanStore((state) => isJobActive(state.job));
+
+  function describeNextStep(): string {
+    if (hasNoPermittedPhotos) return 'Tap Change selection to choose photos.';
+    if (isIndexEmpty && !isScanActive) {
+      return 'Start with the last few days.\nEach photo is read only once.';
+    }
+    return 'Photos with text appear here as they are scanned.';
+  }
 
   if (hits.length > 0) return null;
   if (status === 'loading' || status === 'failed') {
@@ -35,11 +47,7 @@ export function SearchStatus(): ReactElement | null {
     <StatusMessage
       icon="text-recognition"
       title={isIndexEmpty ? 'No photos scanned yet' : 'No text found yet'}
-      description={
-        isIndexEmpty && !isScanActive
-          ? 'Start with the last few days.\nEach photo is read only once.'
-          : 'Photos with text appear here as they are scanned.'
-      }
+      description={describeNextStep()}
     >
       {!isScanActive && (
         <Button label="Scan" icon="line-scan" variant="accent" onPress={openScanScreen} />

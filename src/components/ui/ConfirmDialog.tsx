@@ -10,6 +10,7 @@ import { createStylesHook } from '@/styles/theme';
 import { AppText } from './AppText';
 import { ButtonRow } from './ButtonRow';
 import { ModalPortal } from './ModalLayer';
+import { ModalTitle } from './ModalTitle';
 
 const MAX_DIALOG_WIDTH = 420;
 
@@ -51,9 +52,7 @@ export function ConfirmDialog({
             style={[styles.scrollView, { maxHeight }]}
             contentContainerStyle={styles.content}
           >
-            <AppText role="heading" variant="sheetTitle">
-              {title}
-            </AppText>
+            <ModalTitle title={title} />
             <AppText variant="body" color="textSecondary">
               {message}
             </AppText>

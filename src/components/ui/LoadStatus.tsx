@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { AsyncValue } from '@/hooks/useAsyncValue';
 import { useColors } from '@/styles/theme';
 
 import { Button } from './Button';
+import { DelayedSpinner } from './DelayedSpinner';
 import { StatusMessage } from './StatusMessage';
 
 type LoadStatusProps = {
@@ -16,7 +17,7 @@ type LoadStatusProps = {
 export function LoadStatus({ result, errorTitle }: LoadStatusProps): ReactElement {
   const colors = useColors();
   if (result.status !== 'failed') {
-    return <ActivityIndicator aria-label="Loading" color={colors.accent} style={styles.spinner} />;
+    return <DelayedSpinner aria-label="Loading" color={colors.accent} style={styles.spinner} />;
   }
   return (
     <StatusMessage icon="alert-circle-outline" title={errorTitle}>

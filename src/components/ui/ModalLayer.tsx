@@ -2,7 +2,7 @@ import {
   createContext,
   use,
   useCallback,
-  useEffect,
+  useLayoutEffect,
   useState,
   type ReactElement,
   type ReactNode,
@@ -10,6 +10,7 @@ import {
 import { StyleSheet } from 'react-native';
 import { Portal } from 'react-native-paper';
 
+import { useFocusRestoration } from '@/hooks/useFocusRestoration';
 import type { Unsubscribe } from '@/types/common';
 
 import { InertView } from './InertView';
@@ -25,6 +26,7 @@ export function ModalLayer({ children }: ChildrenProps): ReactElement {
     setModalCount((count) => count + 1);
     return () => setModalCount((count) => count - 1);
   }, []);
+  useFocusRestoration(modalCount > 0);
 
   return (
     <RegisterModalContext value={registerModal}>
@@ -39,7 +41,7 @@ export function ModalLayer({ children }: ChildrenProps): ReactElement {
 
 export function ModalPortal({ children }: ChildrenProps): ReactElement {
   const registerModal = use(RegisterModalContext);
-  useEffect(() => registerModal?.(), [registerModal]);
+  useLayoutEffect(() => registerModal?.(), [registerModal]);
   return <Portal>{children}</Portal>;
 }
 

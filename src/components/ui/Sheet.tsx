@@ -15,9 +15,9 @@ import { useBackButton } from '@/hooks/useBackButton';
 import { GUTTER, MIN_TOUCH_SIZE, RADII } from '@/styles/metrics';
 import { createStylesHook } from '@/styles/theme';
 
-import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { ModalPortal } from './ModalLayer';
+import { ModalTitle } from './ModalTitle';
 
 const MAX_SHEET_WIDTH = 560;
 
@@ -100,9 +100,7 @@ export function Sheet({
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <View style={[styles.content, { paddingBottom: insets.bottom + GUTTER }]}>
               <View style={styles.header}>
-                <AppText role="heading" variant="sheetTitle" style={styles.title}>
-                  {title}
-                </AppText>
+                <ModalTitle title={title} />
                 {isDismissible && <SheetCloseButton />}
               </View>
               {children}
@@ -133,5 +131,4 @@ const useStyles = createStylesHook((colors) => ({
   },
   content: { gap: 14, paddingHorizontal: GUTTER },
   header: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: MIN_TOUCH_SIZE },
-  title: { flex: 1 },
 }));

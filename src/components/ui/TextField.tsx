@@ -1,5 +1,5 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
 import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, RADII } from '@/styles/metrics';
@@ -30,14 +30,23 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   // BottomSheetTextInput lifts the sheet above the keyboard, but throws on blur in a browser.
   const Input = isInSheet && Platform.OS !== 'web' ? BottomSheetTextInput : TextInput;
+
+  function clearAndFocus(): void {
+    onClear();
+    inputRef.current?.focus();
+  }
 
   return (
     <View style={[styles.field, isFocused && styles.focusedField]}>
       {icon && <Icon name={icon} color="textSecondary" />}
       <Input
+        ref={(input: TextInput | null | undefined) => {
+          inputRef.current = input ?? null;
+        }}
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors.textSecondary}
@@ -52,7 +61,7 @@ export function TextField({
         {...inputProps}
       />
       {value !== '' && (
-        <Touchable aria-label={clearLabel} style={styles.clearButton} onPress={onClear}>
+        <Touchable aria-label={clearLabel} style={styles.clearButton} onPress={clearAndFocus}>
           <Icon name="close-circle" color="textMuted" size={20} />
         </Touchable>
       )}
