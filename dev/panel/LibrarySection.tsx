@@ -5,7 +5,7 @@ import { readImageMetadata } from '../library/imageMetadata';
 import type { PhotoFile } from '../library/photoStorage';
 import type { SimulatedDevice } from '../platform/createInteractivePlatform';
 import { PanelSection } from './PanelSection';
-import { PhotoGrid } from './PhotoGrid';
+import { LibraryThumbnails } from './LibraryThumbnails';
 
 type Props = { device: SimulatedDevice; photoFiles: PhotoFile[] };
 
@@ -81,7 +81,7 @@ export function LibrarySection({ device, photoFiles }: Props): ReactElement {
         </label>
         <p aria-live="polite">{statusMessage || 'Files stay in this browser.'}</p>
       </div>
-      <PhotoGrid
+      <LibraryThumbnails
         settings={settings}
         photoFiles={photoFiles}
         selectedAssetId={selected?.photo.id}

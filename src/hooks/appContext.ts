@@ -6,7 +6,7 @@ import type { AppServices } from '@/types/appServices';
 import type { ReadonlyStore } from '@/types/common';
 import type { PlatformServices } from '@/types/platformServices';
 
-export type AppContextValue = {
+type AppContextValue = {
   platform: PlatformServices;
   services: AppServices;
   stores: AppStores;

@@ -3,7 +3,7 @@ import { createContext, use } from 'react';
 import { REGULAR_MIN_HEIGHT, SPLIT_VIEW_MIN_WIDTH } from '@/styles/metrics';
 import type { Size } from '@/utils/viewerGeometry';
 
-export type AppLayout = Size & { isSplitView: boolean; isCompactHeight: boolean };
+type AppLayout = Size & { isSplitView: boolean; isCompactHeight: boolean };
 
 /** The measured size of the app's root view. */
 export const AppSizeContext = createContext<Size>({ width: 0, height: 0 });

@@ -1,7 +1,7 @@
 export const GUTTER = 20;
 export const MIN_TOUCH_SIZE = 44;
 export const CONTROL_HEIGHT = 56;
-export const MAX_CONTENT_WIDTH = 640;
+const MAX_CONTENT_WIDTH = 640;
 
 export const RADII = { thumbnail: 16, banner: 24, card: 32, pill: 28 };
 

@@ -3,7 +3,7 @@ import { StyleSheet, type ViewStyle } from 'react-native';
 
 import { DARK_COLORS, LIGHT_COLORS, type ThemeColors } from './colors';
 
-export type ThemeName = 'light' | 'dark';
+type ThemeName = 'light' | 'dark';
 
 export const ThemeNameContext = createContext<ThemeName>('light');
 

@@ -24,7 +24,7 @@ export function formatMonth(createdAt: EpochMs): string {
   return formatPhotoDate(createdAt, 'MMMM yyyy');
 }
 
-export function formatDateTime(createdAt: EpochMs): string {
+export function formatPhotoTime(createdAt: EpochMs): string {
   return formatPhotoDate(createdAt, 'd MMMM yyyy, HH:mm');
 }
 

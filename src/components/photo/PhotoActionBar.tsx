@@ -9,7 +9,7 @@ import { useCopyText } from '@/hooks/useCopyText';
 import { useRescanPhoto } from '@/hooks/useRescanPhoto';
 import { useRunWithToast } from '@/hooks/useRunWithToast';
 import type { PhotoDetail } from '@/types/library';
-import { formatDateTime } from '@/utils/formatting';
+import { formatPhotoTime } from '@/utils/formatting';
 
 function PhotoAction(props: ToolbarButtonProps): ReactElement {
   return <ToolbarButton iconColor="accent" style={styles.action} {...props} />;
@@ -73,7 +73,7 @@ export function PhotoActionBar({ detail }: { detail: PhotoDetail }): ReactElemen
       />
       {isDateDialogOpen && (
         <ConfirmDialog
-          title={formatDateTime(createdAt)}
+          title={formatPhotoTime(createdAt)}
           message="Wordlight can open the Photos app, but cannot jump to this photo. Look for this date in your library."
           confirmLabel="Open Photos"
           onConfirm={openInPhotos}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import type { PhotoDetail } from '@/types/library';
-import { formatDateTime } from '@/utils/formatting';
+import { formatPhotoTime } from '@/utils/formatting';
 
 import { DetectedItemChips } from './DetectedItemChips';
 import { useTextPanelLayout } from './useTextPanelLayout';
@@ -22,7 +22,7 @@ export function PhotoSummary({ detail }: { detail: PhotoDetail }): ReactElement 
   return (
     <View style={isCompact ? styles.compactSummary : styles.summary}>
       <AppText role="heading" variant={isCompact ? 'button' : 'sheetTitle'}>
-        {formatDateTime(detail.createdAt)}
+        {formatPhotoTime(detail.createdAt)}
       </AppText>
       {scanNote !== null && (
         <AppText variant={isCompact ? 'caption' : 'body'} color="textSecondary">

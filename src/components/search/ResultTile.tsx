@@ -5,7 +5,7 @@ import { HighlightedText } from '@/components/ui/HighlightedText';
 import { Touchable } from '@/components/ui/Touchable';
 import { useSelectionStore, useStores } from '@/hooks/appContext';
 import type { SearchHit, Snippet } from '@/types/search';
-import { formatDateTime } from '@/utils/formatting';
+import { formatPhotoTime } from '@/utils/formatting';
 
 import { ResultThumbnail } from './ResultThumbnail';
 import { LONG_PRESS_MS } from './useDragSelection';
@@ -50,7 +50,7 @@ export function ResultTile({
       // Stays a button while selecting: in a browser, a new role would replace it during a touch.
       accessibilityState={{ selected: isSelected }}
       aria-pressed={isSelecting ? isSelected : undefined}
-      aria-label={`${snippet.text}, ${formatDateTime(hit.createdAt)}`}
+      aria-label={`${snippet.text}, ${formatPhotoTime(hit.createdAt)}`}
       delayLongPress={LONG_PRESS_MS}
       style={{ width: size }}
       onPress={handlePress}

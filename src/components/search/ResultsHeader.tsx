@@ -28,7 +28,9 @@ export function ResultsHeader(): ReactElement {
         <NoticeBanner
           icon="format-quote-close"
           title={`Search for ${offeredQuery}`}
-          subtitle="Exactly as you typed it"
+          subtitle={
+            offeredQuery.startsWith('"') ? 'Exactly as you typed it' : 'Without the hyphens'
+          }
           onPress={() => submitQuery(offeredQuery)}
         />
       )}

@@ -9,12 +9,12 @@ import { useRescanPhoto } from '@/hooks/useRescanPhoto';
 import { LIST_ROW, RADII } from '@/styles/metrics';
 import { createStylesHook } from '@/styles/theme';
 import type { FailedPhoto } from '@/types/library';
-import { formatDateTime } from '@/utils/formatting';
+import { formatPhotoTime } from '@/utils/formatting';
 
 export function FailedPhotoRow({ photo }: { photo: FailedPhoto }): ReactElement {
   const styles = useStyles();
   const { isRescanning, rescanPhoto } = useRescanPhoto(photo.assetId);
-  const date = formatDateTime(photo.createdAt);
+  const date = formatPhotoTime(photo.createdAt);
   return (
     <View testID="failed-photo" style={LIST_ROW}>
       <View style={styles.thumbnail}>

@@ -4,8 +4,8 @@ import type { SearchHit } from '@/types/search';
 import type { SearchPeriod } from './searchPeriod';
 
 export type KeyedHit = SearchHit & { photoKey: number };
-export type Candidate = KeyedHit & { text: string };
-export type AssetText = { assetId: string; text: string };
+type Candidate = KeyedHit & { text: string };
+type AssetText = { assetId: string; text: string };
 
 type HitTuple = [photoKey: number, assetId: string, createdAt: number, modifiedAt: number];
 

@@ -12,7 +12,7 @@ export const SEARCH_INDEX_VERSION = 1;
 
 const REBUILD_PAGE_SIZE = 50;
 
-export type SearchIndexEntry = { photoKey: number; text: string };
+type SearchIndexEntry = { photoKey: number; text: string };
 
 /** The space-separated tokens of `search_index` and of `candidate_index`. */
 export function tokenizeText(text: string): { searchTokens: string; candidateTokens: string } {

@@ -4,7 +4,7 @@ import { UNKNOWN_DATE } from '@/utils/assetDates';
 import {
   formatCoordinates,
   formatCount,
-  formatDateTime,
+  formatPhotoTime,
   formatRemainingTime,
 } from '@/utils/formatting';
 
@@ -17,7 +17,7 @@ test.each([
 });
 
 test.each([UNKNOWN_DATE, 1e20])('the timestamp %d is "No date"', (createdAt) => {
-  expect(formatDateTime(createdAt)).toBe('No date');
+  expect(formatPhotoTime(createdAt)).toBe('No date');
 });
 
 test.each([

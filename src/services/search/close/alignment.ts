@@ -20,7 +20,7 @@ export const COSTS = {
 } as const;
 
 /** A term's characters, without gaps, as costs per position. */
-export type Spelling = {
+type Spelling = {
   /** The cost of this spelling relative to what the user typed. */
   baseCost: number;
   deletionCosts: number[];

@@ -13,7 +13,7 @@ const LOOK_ALIKE_GROUPS = 'o0 il1 s5 b8 z2 3з 6б';
 const SIMILAR_GROUPS = `mnh ceo oad0q uvy tif1 t7 g69 gq ef pf rk gc b6 b3 s8 ou nr ij
   нип лп шщ`.split(/\s+/);
 
-export type Resemblance = 'same' | 'homoglyph' | 'lookAlike' | 'similar' | 'different';
+type Resemblance = 'same' | 'homoglyph' | 'lookAlike' | 'similar' | 'different';
 
 function mapToFirstOfGroup(groups: string): ReadonlyMap<string, string> {
   return new Map(

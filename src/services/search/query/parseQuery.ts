@@ -27,7 +27,7 @@ export type Term = Phrase & {
 };
 
 /** `terms` is empty for a blank query, and when `hint` is set. It never starts with NOT. */
-export type ParsedQuery = { terms: Term[]; hint: string | null };
+type ParsedQuery = { terms: Term[]; hint: string | null };
 
 const OPERATORS: ReadonlyMap<string, Operator> = new Map([
   ['+', 'AND'],

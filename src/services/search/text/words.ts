@@ -14,7 +14,7 @@ const FIRST_WORD = new RegExp(WORD.source, 'u');
 
 const NON_OPERATOR = /[^+|-]/g;
 
-export type Word = { text: string; start: number };
+type Word = { text: string; start: number };
 
 export function locateWords(foldedText: string): Word[] {
   let offset = 0;

@@ -12,7 +12,7 @@ type Props = {
   onSelect: (assetId: string) => void;
 };
 
-export function PhotoGrid({
+export function LibraryThumbnails({
   settings,
   photoFiles,
   selectedAssetId,
