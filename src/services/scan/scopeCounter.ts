@@ -1,9 +1,11 @@
+import { Mutex } from 'async-mutex';
 import { noop } from 'es-toolkit';
 import pTimeout from 'p-timeout';
 
 import type { LibrarySnapshot } from '@/services/library/librarySnapshot';
 import type { EpochMs } from '@/types/common';
 import type { ScanService } from '@/types/scan';
+import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 
 import type { ScanDependencies } from './scanDependencies';
 import { selectByFilter, selectByScope } from './scanScope';
@@ -19,6 +21,7 @@ export function createScopeCounter(
   { library, libraryService, settings, getCurrentTime }: ScanDependencies,
   waitUntilJobStops: () => Promise<void>,
 ): ScanService['countScope'] {
+  const taskMutex = new Mutex();
   let cooldown = Promise.resolve();
 
   async function waitForCooldown(snapshotStartTime: EpochMs): Promise<void> {
@@ -36,6 +39,8 @@ export function createScopeCounter(
 
   return async (scope, filter = 'pending') => {
     const { photos } = await takeThrottledSnapshot();
+    // Counts that share a snapshot would otherwise run as one long task.
+    await taskMutex.runExclusive(yieldToEventLoop);
     const photosInScope = await selectByScope(photos, scope, library, getCurrentTime());
     const { recognitionLanguages } = settings.store.getState();
     const pendingPhotos = selectByFilter(photosInScope, filter, recognitionLanguages);
