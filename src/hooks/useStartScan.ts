@@ -1,5 +1,6 @@
 import type { ScanFilter } from '@/types/entities';
 import type { ScanScope } from '@/types/scan';
+import { isJobRunning } from '@/utils/scanJobs';
 
 import { useServices, useToastStore } from './appContext';
 import { useAppNavigation } from './useAppNavigation';
@@ -11,7 +12,7 @@ export function useStartScan(): (scope: ScanScope, filter?: ScanFilter) => Promi
   const showToast = useToastStore((state) => state.showToast);
 
   return async (scope, filter) => {
-    if (scan.store.getState().job?.state === 'running') {
+    if (isJobRunning(scan.store.getState().job)) {
       showToast('A scan is already running. Try again when it ends.');
       return;
     }

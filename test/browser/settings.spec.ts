@@ -68,6 +68,23 @@ test.describe('after a scan with one failure', () => {
     await expect(getHeading(page, 'No failed photos')).toBeVisible();
   });
 
+  test('Retry all is refused with a message while another scan is queued', async ({ page }) => {
+    // A listing that never ends keeps the job queued.
+    await page.evaluate(() => {
+      window.wordlightFakes.library.listPhotos = () => ({
+        readNextPage: () => new Promise(() => {}),
+      });
+    });
+    await startScan(page);
+    await expect(page.getByText('Finding the photos to scan…')).toBeVisible();
+    await getButton(page, 'Back').click();
+    await openSettingsRow(page, 'Failed photos');
+
+    await getButton(page, 'Retry all').click();
+
+    await expect(getToast(page)).toHaveText('A scan is already running. Try again when it ends.');
+  });
+
   test('a language change offers a rescan of the scanned photos', async ({ page }) => {
     await openSettingsRow(page, 'Recognition languages');
     await page.getByRole('checkbox', { name: 'German' }).click();

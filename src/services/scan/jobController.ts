@@ -6,6 +6,7 @@ import { saveJob, type StoredJob } from '@/services/storage/scanJobs';
 import type { ReadonlyStore } from '@/types/common';
 import type { ScanJob } from '@/types/entities';
 import type { ScanPauseReason, ScanState } from '@/types/scan';
+import { isJobRunning } from '@/utils/scanJobs';
 
 import { JobRun } from './JobRun';
 import { getPauseReason } from './pauseReason';
@@ -40,8 +41,7 @@ export function createJobController(
   let runCompletion = Promise.resolve();
 
   function isRunning(): boolean {
-    const state = store.getState().job?.state;
-    return state === 'queued' || state === 'running';
+    return isJobRunning(store.getState().job);
   }
 
   // A scan neither waits for the wake lock nor depends on it.
