@@ -1,3 +1,4 @@
+import { queryTuples } from '@/services/storage/bulkStatements';
 import type { SqlExecutor, SqlValue } from '@/types/database';
 import type { SearchHit } from '@/types/search';
 
@@ -11,25 +12,9 @@ type HitTuple = [photoKey: number, assetId: string, createdAt: number, modifiedA
 
 const HIT_COLUMNS = 'photo_key, asset_id, created_at, asset_modified_at';
 
-/** Returns all rows in one JSON value, which is much cheaper than marshalling each column. */
-async function queryTuples<Tuple>(
-  executor: SqlExecutor,
-  columns: string,
-  source: string,
-  parameters: SqlValue[],
-): Promise<Tuple[]> {
-  const [{ tuples }] = await executor.queryRows<{ tuples: string }>(
-    `SELECT json_group_array(json_array(${columns})) AS tuples
-     FROM (SELECT ${columns} FROM ${source})`,
-    parameters,
-  );
-  return JSON.parse(tuples);
-}
-
-/** Takes ?1 to ?4 from `listPeriodParameters`. FTS5 ignores a rowid bound that is a REAL. */
+/** Takes ?1 to ?4 from `listPeriodParameters`. */
 function requireVisibleInPeriod(keyColumn: string): string {
-  return `${keyColumn} BETWEEN CAST(?1 AS INTEGER) AND CAST(?2 AS INTEGER)
-    AND created_at BETWEEN ?3 AND ?4 AND is_hidden = 0`;
+  return `${keyColumn} BETWEEN ?1 AND ?2 AND created_at BETWEEN ?3 AND ?4 AND is_hidden = 0`;
 }
 
 function listPeriodParameters({ minKey, maxKey, start, end }: SearchPeriod): SqlValue[] {

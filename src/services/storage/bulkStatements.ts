@@ -1,6 +1,6 @@
 import { chunk } from 'es-toolkit';
 
-import type { SqlExecutor } from '@/types/database';
+import type { SqlExecutor, SqlValue } from '@/types/database';
 import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 
 /** The rows per call when a whole table is read or written. */
@@ -28,4 +28,19 @@ export async function executeInPages(
     await executeForRows(executor, sql, page);
     await yieldToEventLoop();
   }
+}
+
+/** Returns all rows in one JSON value, which is much cheaper than marshalling each column. */
+export async function queryTuples<Tuple>(
+  executor: SqlExecutor,
+  columns: string,
+  source: string,
+  parameters: SqlValue[],
+): Promise<Tuple[]> {
+  const [{ tuples }] = await executor.queryRows<{ tuples: string }>(
+    `SELECT json_group_array(json_array(${columns})) AS tuples
+     FROM (SELECT ${columns} FROM ${source})`,
+    parameters,
+  );
+  return JSON.parse(tuples);
 }

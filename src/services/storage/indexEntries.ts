@@ -3,7 +3,7 @@ import type { SqlExecutor, SqlValue } from '@/types/database';
 import type { ScanFailureCode, ScanStatus } from '@/types/entities';
 import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 
-import { PAGE_SIZE } from './bulkStatements';
+import { PAGE_SIZE, queryTuples } from './bulkStatements';
 
 /** What the index records about a photo, without its recognised text. */
 export type IndexState = {
@@ -35,6 +35,9 @@ type EntryTuple = [
   isEdited: number,
 ];
 
+const ENTRY_COLUMNS = `photo_key, asset_id, created_at, asset_modified_at, status, fail_code,
+  language_set, has_text, is_hidden, is_edited`;
+
 function toIndexEntry(tuple: EntryTuple): IndexEntry {
   return {
     photoKey: tuple[0],
@@ -50,21 +53,18 @@ function toIndexEntry(tuple: EntryTuple): IndexEntry {
   };
 }
 
-// One JSON value crosses the driver several times faster than the same rows, column by column.
 async function queryEntries(
   executor: SqlExecutor,
   clauses: string,
   parameters: SqlValue[],
 ): Promise<IndexEntry[]> {
-  const [{ tuplesJson }] = await executor.queryRows<{ tuplesJson: string }>(
-    `SELECT json_group_array(json_array(
-       photo_key, asset_id, created_at, asset_modified_at, status, fail_code, language_set,
-       has_text, is_hidden, is_edited
-     )) AS tuplesJson
-     FROM (SELECT * FROM scanned_photo ${clauses})`,
+  const tuples = await queryTuples<EntryTuple>(
+    executor,
+    ENTRY_COLUMNS,
+    `scanned_photo ${clauses}`,
     parameters,
   );
-  return (JSON.parse(tuplesJson) as EntryTuple[]).map(toIndexEntry);
+  return tuples.map(toIndexEntry);
 }
 
 /** Keyed by asset id. */

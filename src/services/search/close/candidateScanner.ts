@@ -1,6 +1,7 @@
-import { chunk, delay, sortBy, uniq } from 'es-toolkit';
+import { chunk, sortBy, uniq } from 'es-toolkit';
 
 import type { SearchHit } from '@/types/search';
+import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 
 import type { SearchContext } from '../searchContext';
 import { readCandidateKeys, readCandidates } from '../searchIndexReader';
@@ -57,7 +58,7 @@ export class CandidateScanner {
   }
 
   private async readNewKeys(expression: string, limit?: number): Promise<number[]> {
-    if (this.isTaskTooLong()) await this.yieldToEventLoop();
+    if (this.isTaskTooLong()) await this.startNewTask();
     if (this.options.signal?.aborted) return [];
     const keys = await readCandidateKeys(
       this.context.database,
@@ -73,7 +74,7 @@ export class CandidateScanner {
       if (this.options.signal?.aborted || isDone?.()) return;
       const hits: CloseHit[] = [];
       for (const candidate of await readCandidates(this.context.database, pageKeys)) {
-        if (this.isTaskTooLong()) await this.yieldToEventLoop();
+        if (this.isTaskTooLong()) await this.startNewTask();
         const { photoKey, text, assetId, createdAt, modifiedAt } = candidate;
         this.visitedKeys.add(photoKey);
         const match = this.options.matchText(foldText(text));
@@ -87,8 +88,8 @@ export class CandidateScanner {
     return performance.now() - this.taskStartMs > MAX_TASK_MS;
   }
 
-  private async yieldToEventLoop(): Promise<void> {
-    await delay(0);
+  private async startNewTask(): Promise<void> {
+    await yieldToEventLoop();
     this.taskStartMs = performance.now();
   }
 }
